@@ -1,22 +1,43 @@
 import sharp, { type Sharp } from 'sharp';
 
-const CLEAR = { r: 0, g: 0, b: 0, alpha: 0 };
+const UNITS = 72;
+const CANVAS = `viewBox="0 0 ${UNITS} ${UNITS}"`;
 
-/** Emoji leave up to a third of their canvas empty, so they are drawn this much too large. */
-const OVERSIZE = 1.5;
+/** A figure's edges are found on a rough copy with this many pixels to a unit. */
+const PROBE_SCALE = 3;
 
-/** A 72-unit drawing, cut to its figure and centred so that it spans `fill` of a clear square. */
+function draw(svg: string, size: number, viewBox: number[]): Sharp {
+  if (!svg.includes(CANVAS)) throw new Error(`A picture needs ${CANVAS}: ${svg.slice(0, 120)}`);
+  const frame = `viewBox="${viewBox.join(' ')}" width="${size}" height="${size}"`;
+  return sharp(Buffer.from(svg.replace(CANVAS, frame)));
+}
+
+/** The centre and longer side of the ink. sharp's own trim would double the build's time. */
+async function measure(svg: string): Promise<{ x: number; y: number; span: number }> {
+  const side = UNITS * PROBE_SCALE;
+  const pixels = await draw(svg, side, [0, 0, UNITS, UNITS]).raw().toBuffer();
+
+  let [left, top, right, bottom] = [side, side, 0, 0];
+  for (let y = 0; y < side; y++) {
+    for (let x = 0; x < side; x++) {
+      const alpha = pixels[(y * side + x) * 4 + 3];
+      if (!alpha) continue;
+      left = Math.min(left, x);
+      top = Math.min(top, y);
+      right = Math.max(right, x + 1);
+      bottom = y + 1;
+    }
+  }
+  return {
+    x: (left + right) / 2 / PROBE_SCALE,
+    y: (top + bottom) / 2 / PROBE_SCALE,
+    span: Math.max(right - left, bottom - top) / PROBE_SCALE,
+  };
+}
+
+/** A drawing centred on a clear square, of which its figure spans the share `fill`. */
 export async function figure(svg: string, size: number, fill: number): Promise<Sharp> {
-  const margin = Math.round((size * (1 - fill)) / 2);
-  const inner = size - 2 * margin;
-
-  // Trimming reads its input twice, and pixels are quicker to read again than an SVG.
-  const { data, info } = await sharp(Buffer.from(svg), { density: inner * OVERSIZE })
-    .raw()
-    .toBuffer({ resolveWithObject: true });
-
-  return sharp(data, { raw: { width: info.width, height: info.height, channels: info.channels } })
-    .trim({ background: CLEAR, lineArt: true })
-    .resize(inner, inner, { fit: 'contain', background: CLEAR, kernel: 'mitchell' })
-    .extend({ top: margin, right: margin, bottom: margin, left: margin, background: CLEAR });
+  const { x, y, span } = await measure(svg);
+  const side = span / fill;
+  return draw(svg, size, [x - side / 2, y - side / 2, side, side]);
 }

@@ -33,7 +33,7 @@ function picture({ id, file }: Source): Output {
     file: `pictures/${id}.webp`,
     input: svg,
     make: async () =>
-      (await figure(svg, SIZE, FILL)).webp({ quality: 75, alphaQuality: 60, effort: 3 }).toBuffer(),
+      (await figure(svg, SIZE, FILL)).webp({ quality: 75, alphaQuality: 60, effort: 2 }).toBuffer(),
   };
 }
 
