@@ -1,0 +1,47 @@
+import type { Device, Files } from '@/services/device/Device';
+import { draftRecord } from '@/services/family/records';
+import { newId } from '@/services/ids';
+import { FOLDERS, isIn } from '@/services/records/folders';
+import type { Records } from '@/services/records/records';
+
+/** A new photo or clip waits here, safe from the system's cache clearing, until it is claimed. */
+export function newInboxPath(extension: string): string {
+  return `${FOLDERS.inbox}/${newId()}.${extension}`;
+}
+
+/** Squares a picked photo into the inbox, and leaves no temporary copy of it behind. */
+export async function receivePhoto({ camera, files }: Device, pickedUri: string): Promise<string> {
+  const temporary = [pickedUri];
+  try {
+    const squared = await camera.square(pickedUri);
+    temporary.push(squared);
+    const path = newInboxPath('jpg');
+    await files.takeTemporary(squared, path);
+    return path;
+  } finally {
+    await Promise.allSettled(temporary.map((uri) => files.removeTemporary(uri)));
+  }
+}
+
+/** Deletes those of the values that name a file in the inbox. Saved files are never touched. */
+export async function releaseFromInbox(files: Files, values: unknown[]): Promise<void> {
+  const paths = values.filter((value) => isIn(FOLDERS.inbox, value));
+  // A form's values include typed text, which must never be able to name another file.
+  const names = paths.length > 0 ? await files.list(FOLDERS.inbox).catch(() => []) : [];
+  const present = names.map((name) => `${FOLDERS.inbox}/${name}`);
+  await Promise.allSettled(
+    present.filter((path) => paths.includes(path)).map((path) => files.remove(path)),
+  );
+}
+
+/** Deletes what a crash left in the inbox. Only for launch, when no form is open. */
+export async function sweepInbox(files: Files, records: Records): Promise<void> {
+  const found = (await files.list(FOLDERS.inbox)).map((name) => `${FOLDERS.inbox}/${name}`);
+  if (found.length === 0) return;
+  const draft = await records.look((saved) => saved.read(draftRecord));
+  const wanted = new Set([
+    ...Object.values(draft?.values ?? {}),
+    ...(await records.claimedFiles()),
+  ]);
+  for (const path of found) if (!wanted.has(path)) await files.remove(path);
+}

@@ -1,0 +1,34 @@
+import { z } from 'zod';
+
+import * as field from '@/services/records/fields';
+import type { SavedRecord } from '@/services/records/SavedRecord';
+import type { CheckIn } from '@/types/tracker';
+
+/** Every key of the tracker starts with this, so that deleting its data can miss none. */
+export const CHECK_INS_PREFIX = 'check-ins.';
+
+const rating = z.int().min(1).max(5).nullable();
+
+const checkInsOfAMonth: Omit<SavedRecord<CheckIn[]>, 'key'> = {
+  schema: z.array(
+    z.object({
+      id: field.id,
+      date: field.date,
+      mood: rating,
+      energy: rating,
+      stress: rating,
+      sleepHours: z.number().min(0).max(16).multipleOf(0.5).nullable(),
+      tags: z.array(field.text),
+      challenges: z.array(field.text),
+      helps: z.array(field.text),
+      notes: z.string(),
+      createdAt: field.moment,
+      updatedAt: field.moment,
+    }),
+  ),
+  empty: [],
+};
+
+export function checkInsRecord(month: string): SavedRecord<CheckIn[]> {
+  return { ...checkInsOfAMonth, key: CHECK_INS_PREFIX + month };
+}
