@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+
+import { useBurrowState } from '@/hooks/useBurrow';
+
+import { Button } from './Button';
+import { Dialog } from './Dialog';
+
+/** Shows whatever the store's `confirm` is asking. */
+export function QuestionDialog(): ReactNode {
+  const question = useBurrowState((state) => state.question);
+  if (!question) return null;
+  const { title, message, confirmLabel, cancelLabel = 'Cancel', danger, answer } = question;
+  return (
+    <Dialog title={title} message={message} onClose={() => answer(false)}>
+      <Button
+        label={confirmLabel}
+        kind={danger ? 'danger' : 'primary'}
+        onPress={() => answer(true)}
+      />
+      <Button label={cancelLabel} kind="plain" onPress={() => answer(false)} />
+    </Dialog>
+  );
+}

@@ -1,0 +1,122 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation, usePreventRemove, useRoute } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
+import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import type { ZodType } from 'zod';
+
+import { draftRecord } from '@/services/family/records';
+import { releaseFromInbox } from '@/services/media/inbox';
+import type { Edit } from '@/services/records/transaction';
+
+import { useBurrow } from './useBurrow';
+import { useOneAtATime } from './useOneAtATime';
+import { useRouteTrail } from './useRouteTrail';
+import { useSave } from './useSave';
+
+interface Options<Values extends FieldValues> {
+  schema: ZodType<Values, Values>;
+  /** Plain JSON. A new photo or clip must be a top-level value, which keeps it from the sweep. */
+  defaults: Values;
+  edit(values: Values): Edit;
+  /** Goes back, unless given. */
+  onSaved?(values: Values): void;
+}
+
+export interface DraftForm<Values extends FieldValues> {
+  form: UseFormReturn<Values, unknown, Values>;
+  submit(): void;
+  saving: boolean;
+  /** Goes back with no question asked, as after deleting the thing being edited. */
+  abandon(): void;
+}
+
+/**
+ * The form of one parent screen. It saves once however often Save is tapped, asks before its
+ * changes are dropped, and is waiting as it was left after the lock falls or the app ends.
+ */
+export function useDraftForm<Values extends FieldValues>({
+  schema,
+  defaults,
+  edit,
+  onSaved,
+}: Options<Values>): DraftForm<Values> {
+  const { store, device } = useBurrow();
+  const navigation = useNavigation();
+  const screen = useRoute().name;
+  const routeTrail = useRouteTrail();
+  const save = useSave();
+  const closed = useRef(false);
+  const form = useForm<Values, unknown, Values>({
+    resolver: zodResolver(schema),
+    defaultValues: defaults as DefaultValues<Values>,
+  });
+
+  useEffect(() => {
+    const { draft, keepDraft, dropDraft } = store.getState();
+    if (draft?.routes.at(-1)?.name === screen) {
+      form.reset({ ...form.getValues(), ...draft.values }, { keepDefaultValues: true });
+    }
+    const stopWatching = form.subscribe({
+      formState: { values: true },
+      callback({ values }) {
+        if (!closed.current) keepDraft({ routes: routeTrail(), values });
+      },
+    });
+    return () => {
+      stopWatching();
+      // Only the lock leaves a draft behind. A form that the parent left is done with.
+      const { unlocked, draft: latest } = store.getState();
+      if (unlocked && latest?.routes.at(-1)?.name === screen) void dropDraft();
+    };
+  }, [form, routeTrail, screen, store]);
+
+  function close(): void {
+    closed.current = true;
+    void store.getState().dropDraft();
+  }
+
+  function discard(): void {
+    close();
+    void releaseFromInbox(device.files, Object.values(form.getValues()));
+  }
+
+  usePreventRemove(form.formState.isDirty, async ({ data }) => {
+    if (!closed.current) {
+      const agreed = await store.getState().confirm({
+        title: 'Leave without saving?',
+        message: 'Your changes have not been saved.',
+        confirmLabel: 'Discard changes',
+        cancelLabel: 'Keep editing',
+        danger: true,
+      });
+      if (!agreed) return;
+      discard();
+    }
+    navigation.dispatch(data.action);
+  });
+
+  async function saveValid(values: Values): Promise<void> {
+    if (closed.current) return;
+    const saved = await save(async (transaction) => {
+      await edit(values)(transaction);
+      await transaction.remove(draftRecord);
+    });
+    if (!saved) return;
+    close();
+    if (!navigation.isFocused()) return;
+    if (onSaved) onSaved(values);
+    else navigation.goBack();
+  }
+
+  const [submit, saving] = useOneAtATime(() => form.handleSubmit(saveValid)());
+
+  return {
+    form,
+    submit,
+    saving,
+    abandon() {
+      discard();
+      navigation.goBack();
+    },
+  };
+}

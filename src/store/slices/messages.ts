@@ -1,0 +1,39 @@
+import type { Slice } from '../types';
+
+export interface Question {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  danger?: boolean;
+}
+
+export interface MessagesSlice {
+  toast: { text: string } | null;
+  question: (Question & { answer(confirmed: boolean): void }) | null;
+  /** Shows a toast. One meant for the parent is dropped if the lock has fallen meanwhile. */
+  tell(text: string, audience?: 'parent' | 'anyone'): void;
+  hideToast(): void;
+  /** Asks in the dialog. The lock falling counts as no. */
+  confirm(question: Question): Promise<boolean>;
+}
+
+export const messagesSlice: Slice<MessagesSlice> = () => (set, get) => ({
+  toast: null,
+  question: null,
+  tell(text, audience = 'parent') {
+    if (audience === 'anyone' || get().unlocked) set({ toast: { text } });
+  },
+  hideToast: () => set({ toast: null }),
+  async confirm(question) {
+    get().question?.answer(false);
+    if (!get().unlocked) return false;
+    return new Promise((resolve) => {
+      const answer = (confirmed: boolean): void => {
+        set({ question: null });
+        resolve(confirmed);
+      };
+      set({ question: { ...question, answer } });
+    });
+  },
+});
