@@ -1,0 +1,47 @@
+import ScanFace from 'lucide-react-native/icons/scan-face';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { useBurrow } from '@/hooks/useBurrow';
+import { usePinCheck } from '@/hooks/usePinCheck';
+
+import { LostPin } from './LostPin';
+import { PinPad } from './PinPad';
+
+interface Props {
+  note?: string;
+  /** Only for unlocking. Any face on the device passes, so graver things need the typed PIN. */
+  allowBiometrics?: boolean;
+  onPass(): void;
+}
+
+/** Asks for the PIN. Wrong tries count towards the one lockout, wherever they are typed. */
+export function AskPin({ note, allowBiometrics, onPass }: Props): ReactNode {
+  const { biometrics } = useBurrow().device;
+  const { security, lockedSeconds, problem, check } = usePinCheck(onPass);
+  const canScan = !!allowBiometrics && !!security?.biometricEnabled && lockedSeconds === 0;
+
+  async function scan(): Promise<void> {
+    if (await biometrics.scan('Unlock parent mode').catch(() => false)) onPass();
+  }
+
+  const hasBeenRead = security !== undefined;
+  const offerScan = useEffectEvent(() => canScan && void scan());
+  useEffect(() => void (hasBeenRead && offerScan()), [hasBeenRead]);
+
+  if (security === null) return <LostPin onSaved={onPass} />;
+  return (
+    <>
+      <PinPad
+        prompt="Enter your PIN"
+        note={note}
+        disabled={lockedSeconds > 0}
+        problem={lockedSeconds > 0 ? `Too many tries. Try again in ${lockedSeconds} s.` : problem}
+        onEnter={check}
+      />
+      {canScan && (
+        <Button label="Use face or fingerprint" kind="plain" icon={ScanFace} onPress={scan} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,68 @@
+import { useCallback, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { ChildPhoto } from '@/components/home/ChildPhoto';
+import { HomeCard } from '@/components/home/HomeCard';
+import { KidRow, KidScreen } from '@/components/kid/KidScreen';
+import { GrownUpsLock } from '@/components/lock/GrownUpsLock';
+import { Text } from '@/components/ui/Text';
+import { useKidArea } from '@/hooks/useKidArea';
+import { useProfile } from '@/hooks/useRecord';
+import { space } from '@/theme';
+import type { ScreenProps } from '@/types/routes';
+
+const PHOTO = 80;
+const GREETING_HEIGHT = PHOTO + space.md;
+
+export default function KidHomeScreen({ navigation }: ScreenProps<'KidHome'>): ReactNode {
+  const profile = useProfile();
+  const name = profile?.name ?? '';
+  const { width, height, sideways, gutter } = useKidArea();
+  const openPad = useCallback(() => navigation.navigate('ParentUnlock'), [navigation]);
+
+  const room = height - GREETING_HEIGHT - gutter;
+  const third = (length: number): number => (length - 2 * gutter) / 3;
+  const card = sideways ? { width: third(width), height: room } : { width, height: third(room) };
+
+  return (
+    <KidScreen>
+      <KidRow style={{ height: GREETING_HEIGHT, alignItems: 'center', paddingStart: space.sm }}>
+        <ChildPhoto path={profile?.photoPath ?? null} size={PHOTO} />
+        <View
+          accessible
+          role="heading"
+          aria-label={`Hello ${name}`.trim()}
+          style={{ flex: 1, paddingStart: space.xs }}
+        >
+          <Text size="large" tone="quiet" allowFontScaling={false}>
+            Hello
+          </Text>
+          <Text
+            size={name.length > 8 ? 'large' : 'heading'}
+            bold
+            allowFontScaling={false}
+            numberOfLines={name.includes(' ') ? 2 : 1}
+          >
+            {name}
+          </Text>
+        </View>
+        <GrownUpsLock onOpen={openPad} />
+      </KidRow>
+      <View style={{ flexDirection: sideways ? 'row' : 'column', gap: gutter }}>
+        <HomeCard label="Talk" place="talk" {...card} onPress={() => navigation.navigate('Talk')} />
+        <HomeCard
+          label="Routine"
+          place="routine"
+          {...card}
+          onPress={() => navigation.navigate('KidRoutine')}
+        />
+        <HomeCard
+          label="Calm Down"
+          place="calm"
+          {...card}
+          onPress={() => navigation.navigate('CalmDown')}
+        />
+      </View>
+    </KidScreen>
+  );
+}

@@ -1,0 +1,3 @@
+export type CalmRoutes = {
+  CalmDown: undefined;
+};

@@ -1,0 +1,3 @@
+export type RoutineRoutes = {
+  RoutineEditor: undefined;
+};

@@ -1,0 +1,3 @@
+export type TrackerRoutes = {
+  Tracker: undefined;
+};
