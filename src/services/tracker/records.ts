@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import * as field from '@/services/records/fields';
 import type { SavedRecord } from '@/services/records/SavedRecord';
+import type { Reader } from '@/services/records/transaction';
 import type { CheckIn } from '@/types/tracker';
 
 /** Every key of the tracker starts with this, so that deleting its data can miss none. */
@@ -31,4 +32,10 @@ const checkInsOfAMonth: Omit<SavedRecord<CheckIn[]>, 'key'> = {
 
 export function checkInsRecord(month: string): SavedRecord<CheckIn[]> {
   return { ...checkInsOfAMonth, key: CHECK_INS_PREFIX + month };
+}
+
+/** The months that hold a check-in, newest first. It reads keys alone. */
+export async function loggedMonths(saved: Reader): Promise<string[]> {
+  const keys = await saved.keys(CHECK_INS_PREFIX);
+  return keys.map((key) => key.slice(CHECK_INS_PREFIX.length)).reverse();
 }
