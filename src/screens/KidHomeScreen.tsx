@@ -5,10 +5,10 @@ import { ChildPhoto } from '@/components/home/ChildPhoto';
 import { HomeCard } from '@/components/home/HomeCard';
 import { KidRow, KidScreen } from '@/components/kid/KidScreen';
 import { GrownUpsLock } from '@/components/lock/GrownUpsLock';
-import { Text } from '@/components/ui/Text';
+import { FittedLabel } from '@/components/ui/FittedLabel';
 import { useKidArea } from '@/hooks/useKidArea';
 import { useProfile } from '@/hooks/useRecord';
-import { space } from '@/theme';
+import { space, target, useTheme } from '@/theme';
 import type { ScreenProps } from '@/types/routes';
 
 const PHOTO = 80;
@@ -17,9 +17,11 @@ const GREETING_HEIGHT = PHOTO + space.md;
 export default function KidHomeScreen({ navigation }: ScreenProps<'KidHome'>): ReactNode {
   const profile = useProfile();
   const name = profile?.name ?? '';
-  const { width, height, sideways, gutter } = useKidArea();
+  const { width, height, sideways, tablet, gutter } = useKidArea();
+  const { colors } = useTheme();
   const openPad = useCallback(() => navigation.navigate('ParentUnlock'), [navigation]);
 
+  const nameWidth = width - PHOTO - target.kid - 3 * space.sm - space.xs;
   const room = height - GREETING_HEIGHT - gutter;
   const third = (length: number): number => (length - 2 * gutter) / 3;
   const card = sideways ? { width: third(width), height: room } : { width, height: third(room) };
@@ -34,17 +36,12 @@ export default function KidHomeScreen({ navigation }: ScreenProps<'KidHome'>): R
           aria-label={`Hello ${name}`.trim()}
           style={{ flex: 1, paddingStart: space.xs }}
         >
-          <Text size="large" tone="quiet" allowFontScaling={false}>
+          <FittedLabel align="left" width={nameWidth} height={30} size={20} color={colors.quiet}>
             Hello
-          </Text>
-          <Text
-            size={name.length > 8 ? 'large' : 'heading'}
-            bold
-            allowFontScaling={false}
-            numberOfLines={name.includes(' ') ? 2 : 1}
-          >
+          </FittedLabel>
+          <FittedLabel align="left" width={nameWidth} height={60} size={tablet ? 48 : 32}>
             {name}
-          </Text>
+          </FittedLabel>
         </View>
         <GrownUpsLock onOpen={openPad} />
       </KidRow>

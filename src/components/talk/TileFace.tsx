@@ -15,6 +15,9 @@ export interface TileFaceProps extends Size {
 
 const edgeOf = ({ width, height }: Size): number => (Math.min(width, height) < 72 ? 2 : 3);
 
+/** On a phone held sideways, the picture is larger with its label beside it than beneath. */
+const isFlat = ({ width, height }: Size): boolean => width > height * 2;
+
 export function tileCorner({ width, height }: Size): number {
   return Math.min(radius.lg, Math.min(width, height) / 5);
 }
@@ -27,6 +30,7 @@ export function tileBox(color: string, size: Size, highContrast: boolean): Style
     {
       width: size.width,
       height: size.height,
+      flexDirection: isFlat(size) ? 'row' : 'column',
       backgroundColor: fill,
       borderColor: border,
       borderWidth: edgeOf(size),
@@ -41,14 +45,15 @@ export function TileContent({ tile, ...size }: TileFaceProps): ReactNode {
   const inset = 2 * edgeOf(size) + 4;
   const width = size.width - inset;
   const height = size.height - inset;
-  const fontSize = Math.max(12, Math.min(32, width / 4.4, height / 5.5));
+  const fontSize = Math.max(12, Math.min(32, width / 4.4, height / (isFlat(size) ? 3.4 : 5.5)));
   // The label gives way to the picture, which is what a child who cannot read goes by.
-  const labelRoom = Math.max(
-    Math.min(height * 0.4, Math.max(22, fontSize * fontScale * 1.3)),
-    height - width,
-  );
+  const oneLine = Math.min(height * 0.4, Math.max(20, fontSize * fontScale * 1.3));
+  const side = !tile.imagePath ? 0 : isFlat(size) ? height : Math.min(width, height - oneLine);
+  const labelBox = isFlat(size)
+    ? { width: Math.min(width - side, side ? side * 1.7 : width), height }
+    : { width, height: height - side };
   const picture = tile.imagePath && (
-    <Picture path={tile.imagePath} size={Math.floor((height - labelRoom) * 0.94)} />
+    <Picture path={tile.imagePath} size={Math.floor(side * 0.94)} />
   );
 
   return (
@@ -58,12 +63,7 @@ export function TileContent({ tile, ...size }: TileFaceProps): ReactNode {
       ) : (
         picture
       )}
-      <FittedLabel
-        width={width}
-        height={picture ? labelRoom : height}
-        size={picture ? fontSize : fontSize * 1.5}
-        color={text}
-      >
+      <FittedLabel {...labelBox} size={picture ? fontSize : fontSize * 1.5} color={text}>
         {tile.label}
       </FittedLabel>
       {!!tile.linkBoardId && (

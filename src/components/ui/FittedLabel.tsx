@@ -1,11 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
-import { fitLabel } from '@/services/talk/labelFit';
+import { fitLabel, LINE_HEIGHT } from '@/services/talk/labelFit';
 import { useTheme } from '@/theme';
 import { fontStyle } from '@/theme/fonts';
-
-const LINE_HEIGHT = 1.2;
 
 interface Props {
   children: string;
@@ -15,21 +13,34 @@ interface Props {
   /** Its size at a font scale of 1, given the room. */
   size: number;
   color?: string;
+  align?: 'center' | 'left';
 }
 
 /** A label in a box that never grows: it shrinks, and is then cut after two lines. */
-export function FittedLabel({ children, width, height, size, color }: Props): ReactNode {
+export function FittedLabel({
+  children,
+  width,
+  height,
+  size,
+  color,
+  align = 'center',
+}: Props): ReactNode {
   const theme = useTheme();
-  const fit = fitLabel(children, width, Math.min(size * theme.fontScale, height / LINE_HEIGHT));
-  const fontSize = Math.min(fit.fontSize, Math.floor(height / fit.lines / LINE_HEIGHT));
+  const { fontSize, lines } = fitLabel(children, { width, height }, size * theme.fontScale);
   return (
     <Text
       allowFontScaling={false}
-      numberOfLines={fit.lines}
+      numberOfLines={lines}
       style={[
         styles.label,
         fontStyle(theme.fontFamily, 'bold'),
-        { width, fontSize, lineHeight: fontSize * LINE_HEIGHT, color: color ?? theme.colors.text },
+        {
+          width,
+          textAlign: align,
+          fontSize,
+          lineHeight: fontSize * LINE_HEIGHT,
+          color: color ?? theme.colors.text,
+        },
       ]}
     >
       {children}
@@ -37,4 +48,4 @@ export function FittedLabel({ children, width, height, size, color }: Props): Re
   );
 }
 
-const styles = StyleSheet.create({ label: { textAlign: 'center', flexShrink: 0 } });
+const styles = StyleSheet.create({ label: { flexShrink: 0 } });

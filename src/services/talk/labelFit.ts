@@ -1,4 +1,7 @@
-const SMALLEST = 9;
+import type { Size } from './grid';
+
+export const LINE_HEIGHT = 1.2;
+const SMALLEST = 8;
 
 /** About how wide text is at a font size of 1, erring wide, in the widest of the app's fonts. */
 function widthOf(text: string): number {
@@ -13,14 +16,13 @@ function widthOf(text: string): number {
   return width;
 }
 
-/** The largest font size, up to `wanted`, at which a label fits two lines with no word broken. */
+/** The largest font size, up to `wanted`, at which a label fits a box with no word broken. */
 export function fitLabel(
   label: string,
-  width: number,
+  box: Size,
   wanted: number,
 ): { fontSize: number; lines: 1 | 2 } {
   const words = label.split(' ');
-  const oneLine = width / widthOf(label);
   const widerHalves = words
     .slice(1)
     .map((_, index) =>
@@ -29,9 +31,12 @@ export function fitLabel(
         widthOf(words.slice(index + 1).join(' ')),
       ),
     );
-  const clamp = (size: number): number => Math.floor(Math.max(SMALLEST, Math.min(wanted, size)));
+  const sizeFor = (lines: number, widest: number): number =>
+    Math.floor(Math.min(wanted, box.width / widest, box.height / lines / LINE_HEIGHT));
 
-  if (oneLine >= wanted * 0.8) return { fontSize: clamp(oneLine), lines: 1 };
-  if (words.length > 1) return { fontSize: clamp(width / Math.min(...widerHalves)), lines: 2 };
-  return { fontSize: clamp(oneLine), lines: oneLine < SMALLEST ? 2 : 1 };
+  const onOne = sizeFor(1, widthOf(label));
+  const onTwo = sizeFor(2, Math.min(...widerHalves));
+  if (onOne >= SMALLEST && onOne >= onTwo * 0.8) return { fontSize: onOne, lines: 1 };
+  if (onTwo >= SMALLEST) return { fontSize: onTwo, lines: 2 };
+  return { fontSize: SMALLEST, lines: box.height >= 2 * SMALLEST * LINE_HEIGHT ? 2 : 1 };
 }
