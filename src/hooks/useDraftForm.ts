@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation, usePreventRemove, useRoute } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import type { ZodType } from 'zod';
 
@@ -46,29 +46,41 @@ export function useDraftForm<Values extends FieldValues>({
   const routeTrail = useRouteTrail();
   const save = useSave();
   const closed = useRef(false);
+  const [opening] = useState(() => {
+    const { draft } = store.getState();
+    const resumed = draft?.routes.at(-1)?.name === screen;
+    return { saved: defaults, resumed, values: { ...defaults, ...(resumed && draft.values) } };
+  });
+  // A resumed draft is there from the first render, so that no field mistakes it for typing.
   const form = useForm<Values, unknown, Values>({
     resolver: zodResolver(schema),
-    defaultValues: defaults as DefaultValues<Values>,
+    defaultValues: opening.values as DefaultValues<Values>,
   });
 
   useEffect(() => {
-    const { draft, keepDraft, dropDraft } = store.getState();
-    if (draft?.routes.at(-1)?.name === screen) {
-      form.reset({ ...form.getValues(), ...draft.values }, { keepDefaultValues: true });
+    if (!opening.resumed) return;
+    // What counts as a change is still measured from what is saved.
+    form.reset(opening.saved, { keepValues: true });
+    form.reset(opening.values, { keepDefaultValues: true });
+  }, [form, opening]);
+
+  useEffect(() => {
+    function keep(): void {
+      const routes = routeTrail();
+      if (closed.current || routes.length === 0) return;
+      store.getState().keepDraft({ routes, values: { ...form.getValues() } });
     }
-    const stopWatching = form.subscribe({
-      formState: { values: true },
-      callback({ values }) {
-        if (!closed.current) keepDraft({ routes: routeTrail(), values });
-      },
-    });
+    const stopWatching = form.subscribe({ formState: { values: true }, callback: keep });
+    // A form that was opened from this one has taken the draft for its own.
+    const stopListening = navigation.addListener('focus', () => form.formState.isDirty && keep());
     return () => {
       stopWatching();
+      stopListening();
       // Only the lock leaves a draft behind. A form that the parent left is done with.
-      const { unlocked, draft: latest } = store.getState();
-      if (unlocked && latest?.routes.at(-1)?.name === screen) void dropDraft();
+      const { unlocked, draft, dropDraft } = store.getState();
+      if (unlocked && draft?.routes.at(-1)?.name === screen) void dropDraft();
     };
-  }, [form, routeTrail, screen, store]);
+  }, [form, navigation, routeTrail, screen, store]);
 
   function close(): void {
     closed.current = true;
@@ -108,7 +120,10 @@ export function useDraftForm<Values extends FieldValues>({
     else navigation.goBack();
   }
 
-  const [submit, saving] = useOneAtATime(() => form.handleSubmit(saveValid)());
+  const [submit, saving] = useOneAtATime(async () => {
+    await store.getState().gatherMedia();
+    await form.handleSubmit(saveValid)();
+  });
 
   return {
     form,

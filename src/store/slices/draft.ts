@@ -11,11 +11,16 @@ export interface DraftSlice {
   /** The draft in memory, or else the one that was parked before the app last ended. */
   findDraft(): Promise<Draft | null>;
   dropDraft(): Promise<void>;
+  /** Notes a photo or clip that is on its way into the form, and how to hurry it. */
+  expectMedia(arrival: Promise<void>, hurry?: () => void): Promise<void>;
+  /** Ends any recording, and resolves once the form holds all that was on its way. */
+  gatherMedia(): Promise<void>;
 }
 
 export const draftSlice: Slice<DraftSlice> =
   ({ records, noteFault }) =>
   (set, get) => {
+    const expected = new Map<Promise<void>, (() => void) | undefined>();
     const store = (draft: Draft | null): Promise<void> =>
       records
         .commit((transaction) => transaction.write(draftRecord, draft))
@@ -38,6 +43,14 @@ export const draftSlice: Slice<DraftSlice> =
         if (!get().draft) return;
         set({ draft: null });
         await store(null);
+      },
+      expectMedia(arrival, hurry) {
+        expected.set(arrival, hurry);
+        return arrival.finally(() => expected.delete(arrival));
+      },
+      async gatherMedia() {
+        expected.forEach((hurry) => hurry?.());
+        await Promise.allSettled([...expected.keys()]);
       },
     };
   };
