@@ -23,6 +23,19 @@ export async function receivePhoto({ camera, files }: Device, pickedUri: string)
   }
 }
 
+/** Moves a recording into the inbox. Gives null, and keeps nothing, where the file is empty. */
+export async function receiveClip({ files }: Device, recordedUri: string): Promise<string | null> {
+  const path = newInboxPath('m4a');
+  try {
+    await files.takeTemporary(recordedUri, path);
+  } finally {
+    await files.removeTemporary(recordedUri).catch(() => {});
+  }
+  if (await files.size(path)) return path;
+  await files.remove(path);
+  return null;
+}
+
 /** Deletes those of the values that name a file in the inbox. Saved files are never touched. */
 export async function releaseFromInbox(files: Files, values: unknown[]): Promise<void> {
   const paths = values.filter((value) => isIn(FOLDERS.inbox, value));

@@ -1,0 +1,107 @@
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { FlatList, ScrollView, StyleSheet } from 'react-native';
+
+import { Chip } from '@/components/ui/Chip';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Field } from '@/components/ui/Field';
+import { pageContent } from '@/components/ui/Screen';
+import { Sheet } from '@/components/ui/Sheet';
+import { usePageWidth } from '@/hooks/usePageWidth';
+import { pictureTopics, searchPictures } from '@/services/pictures/search';
+import { space } from '@/theme';
+
+import { PictureOption } from './PictureOption';
+
+const LEAST_SIZE = 82;
+
+interface Props {
+  /** The search that it opens with. With none, it opens on the first topic. */
+  opensWith: string;
+  selected: string | null;
+  onPick(path: string | null): void;
+  onClose(): void;
+}
+
+export function PictureLibrary({ opensWith, selected, onPick, onClose }: Props): ReactNode {
+  const topics = pictureTopics();
+  const [topic, setTopic] = useState(topics[0]);
+  const [typed, setTyped] = useState(opensWith);
+  const query = useDeferredValue(typed.trim());
+  const pictures = useMemo(() => (query ? searchPictures(query) : topic?.pictures), [query, topic]);
+
+  const room = usePageWidth() + space.sm;
+  const columns = Math.floor(room / (LEAST_SIZE + space.sm));
+  const size = Math.floor(room / columns - space.sm);
+
+  return (
+    <Sheet title="Picture library" onClose={onClose}>
+      <FlatList
+        key={columns}
+        data={pictures}
+        numColumns={columns}
+        keyExtractor={({ path }) => path}
+        initialNumToRender={6}
+        windowSize={3}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[pageContent, styles.spaced]}
+        columnWrapperStyle={styles.spaced}
+        ListHeaderComponentStyle={styles.header}
+        ListHeaderComponent={
+          <>
+            <Field
+              label="Search pictures"
+              value={typed}
+              onChangeText={setTyped}
+              autoCapitalize="none"
+              autoCorrect={false}
+              enterKeyHint="search"
+              maxLength={100}
+              selectTextOnFocus
+            />
+            <ScrollView
+              horizontal
+              role="radiogroup"
+              aria-label="Topics"
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.spaced}
+            >
+              {topics.map((each) => (
+                <Chip
+                  key={each.name}
+                  role="radio"
+                  label={each.name}
+                  selected={!query && each === topic}
+                  onPress={() => {
+                    setTopic(each);
+                    setTyped('');
+                  }}
+                />
+              ))}
+            </ScrollView>
+          </>
+        }
+        ListEmptyComponent={
+          <EmptyState
+            picture="mascot-puzzled"
+            title="No picture for that"
+            message="Try a simpler word, or look through a topic."
+          />
+        }
+        renderItem={({ item }) => (
+          <PictureOption
+            {...item}
+            size={size}
+            captioned
+            selected={item.path === selected}
+            onPick={onPick}
+          />
+        )}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  spaced: { gap: space.sm },
+  header: { gap: space.md, marginBottom: space.sm },
+});

@@ -1,0 +1,14 @@
+import type { ComponentProps, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { space } from '@/theme';
+
+/** A button that shares a line of a `Wrap`, and takes a whole one where the text is large. */
+export function WrapButton(props: ComponentProps<typeof Button>): ReactNode {
+  return <Button kind="secondary" style={styles.share} {...props} />;
+}
+
+const styles = StyleSheet.create({
+  share: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: space.sm },
+});
