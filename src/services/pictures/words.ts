@@ -19,6 +19,11 @@ export function splitWords(text: string): string[] {
   return plain.match(WORD_OR_EMOJI) ?? [];
 }
 
+/** A text's words as one key, which is the same however the text was typed. */
+export function phraseOf(text: string): string {
+  return splitWords(text).join(' ');
+}
+
 /** What a plural may be the plural of. Spelling cannot tell "babies" from "cookies". */
 export function singulars(word: string): string[] {
   if (!/^.{2,}[^su]s$/.test(word) || NOT_PLURALS.has(word)) return [];
