@@ -26,3 +26,8 @@ export function lineOfText(max: number, whenEmpty?: string): z.ZodType<string, s
     .refine((text) => !whenEmpty || text !== '', whenEmpty)
     .refine((text) => characters(text).length <= max, `Use ${max} characters or fewer.`);
 }
+
+/** Such as "1 tile" or "1,400 tiles". */
+export function counted(count: number, one: string, many = `${one}s`): string {
+  return `${String(count).replace(/\B(?=(\d{3})+$)/g, ',')} ${count === 1 ? one : many}`;
+}
