@@ -17,11 +17,12 @@ function AndroidDialog({ mode, value, latest, onChange, onClose }: MomentPickerP
         onClose();
       },
       onDismiss: onClose,
+      onError: onClose,
     }),
   );
   useEffect(() => {
     open();
-    return () => void DateTimePickerAndroid.dismiss(mode);
+    return () => void DateTimePickerAndroid.dismiss(mode).catch(() => {});
   }, [mode]);
   return null;
 }

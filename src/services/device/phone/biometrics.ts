@@ -1,6 +1,18 @@
-import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
+import {
+  authenticateAsync,
+  getEnrolledLevelAsync,
+  SecurityLevel,
+  type LocalAuthenticationOptions,
+} from 'expo-local-authentication';
 
 import type { Biometrics } from '../Device';
+
+/** Android rejects when it cannot show the prompt. That is a no, like any other. */
+const passes = (options: LocalAuthenticationOptions): Promise<boolean> =>
+  authenticateAsync(options).then(
+    ({ success }) => success,
+    () => false,
+  );
 
 export const biometrics: Biometrics = {
   async enrolled() {
@@ -8,15 +20,13 @@ export const biometrics: Biometrics = {
     if (level === SecurityLevel.BIOMETRIC_STRONG) return 'biometric';
     return level === SecurityLevel.NONE ? 'none' : 'passcode';
   },
-  async scan(promptMessage) {
-    const result = await authenticateAsync({
+  scan: (promptMessage) =>
+    passes({
       promptMessage,
       cancelLabel: 'Use PIN',
       disableDeviceFallback: true,
       fallbackLabel: '',
       biometricsSecurityLevel: 'strong',
-    });
-    return result.success;
-  },
-  confirmOwner: async (promptMessage) => (await authenticateAsync({ promptMessage })).success,
+    }),
+  confirmOwner: (promptMessage) => passes({ promptMessage }),
 };

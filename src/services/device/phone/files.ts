@@ -3,24 +3,39 @@ import { Directory, File, Paths } from 'expo-file-system';
 import type { Files } from '../Device';
 import { nativeExtras } from './nativeExtras';
 
+/** expo-asset unpacks the app's fonts and sounds into the cache, and goes on using those files. */
+const UNPACKED_ASSET = /^ExponentAsset-/;
+
 let privateFolder: Directory | undefined;
 let writes = 0;
 
-function root(): Directory {
+export function removeIfThere(entry: File | Directory): void {
+  if (entry.exists) entry.delete();
+}
+
+/** For housekeeping that must never stand between the child and their words. */
+function ifPossible(chore: () => void): void {
+  try {
+    chore();
+  } catch {
+    // It is tried again the next time.
+  }
+}
+
+/** A file is made in `writing` and renamed into `kept`. From the cache, a move may be a copy. */
+function area(name: 'kept' | 'writing'): Directory {
   if (!privateFolder) {
     const folder = new Directory(Paths.document, 'dayburrow');
     folder.create({ idempotent: true });
-    nativeExtras?.excludeFromBackup(folder.uri);
+    ifPossible(() => nativeExtras?.excludeFromBackup?.(folder.uri));
+    ifPossible(() => removeIfThere(new Directory(folder, 'writing')));
     privateFolder = folder;
   }
-  return privateFolder;
+  return new Directory(privateFolder, name);
 }
 
-const fileAt = (path: string): File => new File(root(), path);
-
-function removeIfThere(entry: File | Directory): void {
-  if (entry.exists) entry.delete();
-}
+const fileAt = (path: string): File => new File(area('kept'), path);
+const folderAt = (path: string): Directory => new Directory(area('kept'), path);
 
 async function moveTo(source: File, path: string): Promise<void> {
   const target = fileAt(path);
@@ -35,7 +50,7 @@ export const files: Files = {
     return file.exists ? file.size : null;
   },
   async list(path) {
-    const folder = new Directory(root(), path);
+    const folder = folderAt(path);
     return folder.exists ? folder.list().map(({ name }) => name) : [];
   },
   async readText(path) {
@@ -44,11 +59,17 @@ export const files: Files = {
   },
   readBytes: async (path) => fileAt(path).bytes(),
   async write(path, content) {
-    // A move changes the File's own URI, so each step gets a File of its own.
-    const { uri } = new File(Paths.cache, `writing-${writes++}`);
+    const draft = new File(area('writing'), String(writes++));
+    // A move changes the File's own URI.
+    const { uri } = draft;
     try {
-      new File(uri).write(content);
-      await moveTo(new File(uri), path);
+      draft.create({ intermediates: true, overwrite: true });
+      draft.write(content);
+      // As its disk fills, Android writes the bytes that fit and reports nothing.
+      if (typeof content !== 'string' && draft.size !== content.length) {
+        throw new Error('No space left on the device');
+      }
+      await moveTo(draft, path);
     } finally {
       removeIfThere(new File(uri));
     }
@@ -56,9 +77,15 @@ export const files: Files = {
   move: async (from, to) => moveTo(fileAt(from), to),
   async remove(path) {
     removeIfThere(fileAt(path));
-    removeIfThere(new Directory(root(), path));
+    removeIfThere(folderAt(path));
   },
   takeTemporary: async (uri, path) => moveTo(new File(uri), path),
   removeTemporary: async (uri) => removeIfThere(new File(uri)),
-  clearTemporary: async () => Paths.cache.list().forEach(removeIfThere),
+  async clearTemporary() {
+    for (const entry of Paths.cache.list()) {
+      // The system keeps folders of its own here, and may refuse to part with them.
+      if (!UNPACKED_ASSET.test(entry.name)) ifPossible(() => entry.delete());
+    }
+    nativeExtras?.clearPickerCopies?.();
+  },
 };

@@ -27,6 +27,8 @@ export const sound: Sound = {
     releasePlayer = () => {
       updates.remove();
       player.pause();
+      // Android keeps hold of a released player unless it is removed first.
+      player.remove();
       player.release();
     };
     player.volume = volume;

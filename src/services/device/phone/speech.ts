@@ -1,57 +1,34 @@
-import { getLocales } from 'expo-localization';
-import { getAvailableVoicesAsync, speak, stop, type Voice } from 'expo-speech';
-import { Platform } from 'react-native';
+import { maxSpeechInputLength, speak, stop } from 'expo-speech';
 
-import type { Speech, SpeechVoice } from '../Device';
+import type { Speech } from '../Device';
+import { listVoices, voicesToTry, whenVoiceIsKnown, type VoiceOption } from './voices';
 
-/** With no engine, the list of voices never arrives. */
-const ENGINE_WAIT_MS = 5000;
-
-let offlineVoices: SpeechVoice[] = [];
-let homeLanguage = 'en-US';
-
-function remember(voices: Voice[]): SpeechVoice[] {
-  offlineVoices = voices
-    .filter(({ identifier }) => !identifier.includes('-network'))
-    .map(({ identifier, name, language }) => ({ id: identifier, name, language }));
-  return offlineVoices;
-}
-
-function voiceOptions(voiceId: string | null): { voice?: string; language: string } {
-  const chosen = offlineVoices.find(({ id }) => id === voiceId);
-  if (Platform.OS !== 'android') {
-    return { voice: chosen?.id, language: chosen?.language ?? homeLanguage };
-  }
-  // Android's own default may be a network voice, and it misreads a language with a region.
-  const voice =
-    chosen ??
-    offlineVoices.find(({ language }) => language === homeLanguage) ??
-    offlineVoices.find(({ language }) => language.startsWith('en'));
-  return { voice: voice?.id, language: voice?.language.split(/[-_]/)[0] ?? 'en' };
-}
+let stops = 0;
 
 export const speech: Speech = {
   speak(text, { rate, volume, voiceId }, { onStart, onEnd, onError }) {
-    speak(text, {
-      ...voiceOptions(voiceId),
-      rate,
-      volume,
-      onStart,
-      onDone: onEnd,
-      onStopped: onEnd,
-      onError,
-    });
+    const stopsBefore = stops;
+
+    function tryNext([option, ...others]: VoiceOption[]): void {
+      if (stops !== stopsBefore) return onEnd();
+      if (!option) return onError();
+      // expo-speech drops the promise of a refused call, so it must be given nothing to refuse.
+      speak(text.slice(0, maxSpeechInputLength), {
+        ...option,
+        rate,
+        volume,
+        onStart,
+        onDone: onEnd,
+        onStopped: onEnd,
+        onError: () => tryNext(others),
+      });
+    }
+
+    whenVoiceIsKnown(voiceId, () => tryNext(voicesToTry(voiceId)));
   },
-  stop: () => void stop().catch(() => {}),
-  voices() {
-    const english = getLocales().find(({ languageCode }) => languageCode === 'en');
-    homeLanguage = english?.languageTag ?? homeLanguage;
-    return new Promise((resolve) => {
-      const wait = setTimeout(() => resolve(offlineVoices), ENGINE_WAIT_MS);
-      void getAvailableVoicesAsync()
-        .then(remember, () => offlineVoices)
-        .then(resolve)
-        .finally(() => clearTimeout(wait));
-    });
+  stop() {
+    stops += 1;
+    stop().catch(() => {});
   },
+  voices: listVoices,
 };

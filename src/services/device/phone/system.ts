@@ -14,6 +14,7 @@ import type { System } from '../Device';
 const ignore = (): void => {};
 
 let mounts = 0;
+let holds = 0;
 
 export const system: System = {
   promptsLeaveApp: Platform.OS !== 'ios',
@@ -32,8 +33,10 @@ export const system: System = {
   hideSplash: () => hide(),
   loadFonts: (fonts) => loadAsync(fonts),
   keepAwake(reason) {
-    const awake = activateKeepAwakeAsync(reason).catch(ignore);
-    return () => void awake.then(() => deactivateKeepAwake(reason)).catch(ignore);
+    // A tag of its own, so that letting go of one hold cannot end the next.
+    const tag = `${reason} ${++holds}`;
+    const awake = activateKeepAwakeAsync(tag).catch(ignore);
+    return () => void awake.then(() => deactivateKeepAwake(tag)).catch(ignore);
   },
   tapHaptic: () => void impactAsync(ImpactFeedbackStyle.Light).catch(ignore),
   uses24HourClock: () => getCalendars()[0].uses24hourClock ?? false,
