@@ -64,12 +64,13 @@ export default function App({ device }: { device: Device }): ReactNode {
   const [burrow] = useState(() => createBurrow(device));
 
   useEffect(() => {
-    const { open, notePresence } = burrow.store.getState();
+    const { open, notePresence, stopTimer } = burrow.store.getState();
     burrow.device.system.noteMount();
     void open();
     const stopListening = burrow.device.system.onPresence(notePresence);
     return () => {
       stopListening();
+      stopTimer();
       burrow.unlockWatch.stop();
       burrow.voice.silence();
     };

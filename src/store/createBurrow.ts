@@ -14,12 +14,14 @@ import { messagesSlice } from './slices/messages';
 import { openingSlice } from './slices/opening';
 import { planSlice } from './slices/plan';
 import { sentenceSlice } from './slices/sentence';
+import { timerSlice } from './slices/timer';
 import type { Burrow, BurrowState, Services } from './types';
 
 export function createBurrow(device: Device): Burrow {
   const records = createRecords(device, (held) => {
     store.setState({ held });
     store.getState().reviseSentence();
+    store.getState().reviseTimer();
   });
   const noteFault: Services['noteFault'] = (area, error) =>
     void records.commit(logFault(area, error)).catch(() => {});
@@ -38,6 +40,7 @@ export function createBurrow(device: Device): Burrow {
     ...lockSlice(services)(...api),
     ...planSlice(services)(...api),
     ...sentenceSlice(services)(...api),
+    ...timerSlice(services)(...api),
     ...messagesSlice(services)(...api),
     ...draftSlice(services)(...api),
   }));

@@ -12,11 +12,13 @@ import type { MessagesSlice } from './slices/messages';
 import type { OpeningSlice } from './slices/opening';
 import type { PlanSlice } from './slices/plan';
 import type { SentenceSlice } from './slices/sentence';
+import type { TimerSlice } from './slices/timer';
 
 export type BurrowState = { held: HeldRecords } & OpeningSlice &
   LockSlice &
   PlanSlice &
   SentenceSlice &
+  TimerSlice &
   MessagesSlice &
   DraftSlice;
 

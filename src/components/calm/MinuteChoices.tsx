@@ -1,0 +1,80 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Circle } from 'react-native-svg';
+
+import { KidPress } from '@/components/kid/KidPress';
+import { FittedLabel } from '@/components/ui/FittedLabel';
+import { useKidArea } from '@/hooks/useKidArea';
+import { minutesInWords } from '@/services/calm/countdown';
+import { makeStyles, radius, space, useTheme } from '@/theme';
+
+import { Caption } from './CalmStage';
+import { Ring, ringOf } from './Ring';
+import { useVoicedRoom } from './VoicedScreen';
+
+interface Props {
+  choices: readonly number[];
+  onChoose(minutes: number): void;
+}
+
+/** A longer time has a fuller ring, for a child who does not know the numbers. */
+export function MinuteChoices({ choices, onChoose }: Props): ReactNode {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { button, gutter } = useKidArea();
+  const room = useVoicedRoom();
+
+  const sideWith = (columns: number): number =>
+    Math.min(
+      (room.width + gutter) / columns,
+      (room.height - button + gutter) / Math.ceil(choices.length / columns),
+    ) - gutter;
+  const side = Math.floor(Math.max(...choices.map((_, index) => sideWith(index + 1))));
+  const ring = Math.floor(side * 0.8);
+  const { circle, length } = ringOf(ring);
+  const longest = Math.max(...choices);
+
+  return (
+    <View style={styles.middle}>
+      <Caption>{choices.length > 1 ? 'How many minutes?' : 'Tap to start'}</Caption>
+      <View style={[styles.choices, { gap: gutter }]}>
+        {choices.map((minutes) => (
+          <KidPress
+            key={minutes}
+            label={minutesInWords(minutes)}
+            onPress={() => onChoose(minutes)}
+            style={[styles.choice, { width: side, height: side }]}
+          >
+            <Ring
+              size={ring}
+              arc={
+                <Circle
+                  {...circle}
+                  stroke={colors.primary}
+                  strokeDasharray={[(length * minutes) / longest, length]}
+                />
+              }
+            >
+              <FittedLabel width={ring * 0.6} height={ring * 0.55} size={ring * 0.4}>
+                {String(minutes)}
+              </FittedLabel>
+            </Ring>
+          </KidPress>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, edge }) => ({
+  middle: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: space.sm },
+  choices: { width: '100%', flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+  choice: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.xl,
+    borderWidth: edge,
+    borderColor: colors.line,
+    backgroundColor: colors.card,
+  },
+}));

@@ -1,0 +1,97 @@
+import Check from 'lucide-react-native/icons/check';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { FittedLabel } from '@/components/ui/FittedLabel';
+import { Picture } from '@/components/ui/Picture';
+import { Text } from '@/components/ui/Text';
+import type { Size } from '@/services/talk/grid';
+import { makeStyles, radius, space, useTheme } from '@/theme';
+import type { RoutineStep } from '@/types/routine';
+
+interface Props extends Size {
+  step: RoutineStep;
+  /** Its time and category. */
+  detail: string;
+  /** Undefined leaves the check out. */
+  done: boolean | undefined;
+}
+
+const between = (least: number, value: number, most: number): number =>
+  Math.floor(Math.max(least, Math.min(most, value)));
+
+/** A step's picture, words and check: in a line where it is low, and stacked where it is tall. */
+export function StepFace({ step, detail, done, ...size }: Props): ReactNode {
+  const styles = useStyles();
+  const { colors, fontScale } = useTheme();
+  const width = size.width - 2 * space.xs;
+  const height = size.height - 2 * space.xs;
+  const stacked = height > width * 0.55;
+  const shorter = Math.min(width, height);
+
+  const check = between(28, Math.min(shorter / (stacked ? 5 : 2), width / 7), 64);
+  const detailSize = between(12, 14 * fontScale, Math.min(height / 4.5, width / 12));
+  const detailHeight = detail ? Math.ceil(detailSize * 1.3) : 0;
+  const labelHeight =
+    stacked && step.imagePath ? between(32, height / 4.5, 96) : height - detailHeight;
+  const picture = Math.floor(
+    stacked
+      ? Math.min(width * 0.8, height - labelHeight - detailHeight - space.sm)
+      : Math.min(height, width * (height > 100 ? 0.42 : 0.28)),
+  );
+  const words = stacked ? width : width - check - space.md - (step.imagePath ? picture : 0);
+
+  return (
+    <View style={[styles.face, !stacked && styles.line, size]}>
+      {step.imagePath && <Picture path={step.imagePath} size={picture} />}
+      <View style={{ width: words }}>
+        <FittedLabel
+          align={stacked ? 'center' : 'left'}
+          width={words}
+          height={labelHeight}
+          size={between(18, shorter / (stacked ? 8 : 4.5), 48)}
+        >
+          {step.label}
+        </FittedLabel>
+        {!!detail && (
+          <Text
+            tone="quiet"
+            centered={stacked}
+            numberOfLines={1}
+            allowFontScaling={false}
+            style={{ fontSize: detailSize, lineHeight: detailHeight }}
+          >
+            {detail}
+          </Text>
+        )}
+      </View>
+      {done !== undefined && (
+        <View
+          style={[
+            styles.check,
+            done && styles.checked,
+            stacked && styles.corner,
+            { width: check, height: check },
+          ]}
+        >
+          {done && <Check color={colors.onPrimary} size={check * 0.65} strokeWidth={3.5} />}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  face: { alignItems: 'center', justifyContent: 'center', gap: space.xs, padding: space.xs },
+  line: { flexDirection: 'row', justifyContent: 'space-around' },
+  check: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    borderWidth: 2,
+    borderColor: colors.outline,
+    backgroundColor: colors.card,
+  },
+  checked: { borderColor: colors.done, backgroundColor: colors.done },
+  corner: { position: 'absolute', top: space.sm, right: space.sm },
+}));
