@@ -5,6 +5,8 @@ import { useBurrow } from '@/hooks/useBurrow';
 import { libraryAsset } from '@/services/pictures/paths';
 import { radius } from '@/theme';
 
+import { Drawing } from './Drawing';
+
 interface Props {
   /** A library picture, or a file in the private folder. */
   path: string;
@@ -37,6 +39,9 @@ function Bitmap({
       loading="eager"
       // The disk cache would keep a copy of a photo after the parent has deleted it.
       cachePolicy="memory"
+      autoplay={false}
+      // Otherwise iOS decodes an imported picture at its full size, however small the tile.
+      enforceEarlyResizing={typeof source === 'string'}
       accessible={!!label}
       accessibilityLabel={label ?? ''}
       style={{ width: size, height: size, borderRadius: corner }}
@@ -51,9 +56,7 @@ function Photo(props: Props): ReactNode {
 
 export const Picture = memo(function Picture(props: Props): ReactNode {
   const asset = libraryAsset(props.path);
-  return asset === undefined ? (
-    <Photo key={props.path} {...props} />
-  ) : (
-    <Bitmap {...props} source={asset} />
-  );
+  if (asset !== undefined) return <Bitmap {...props} source={asset} />;
+  const Stored = props.path.endsWith('.svg') ? Drawing : Photo;
+  return <Stored key={props.path} {...props} />;
 });

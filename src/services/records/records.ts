@@ -113,6 +113,7 @@ export function createRecords(
             .map(({ record, after }) => ({ record, data: after })),
         ]);
       }),
-    claimedFiles: async () => (await journal()).pending().flatMap((seal) => seal.claimedFiles),
+    claimedFiles: () =>
+      inTurn(async () => (await journal()).pending().flatMap((seal) => seal.claimedFiles)),
   };
 }

@@ -1,0 +1,52 @@
+import type { BoardFile } from './boardFile';
+import type { Converted } from './convertBoard';
+import type { ObfLink } from './schema';
+
+/** The ids of the boards that a child can reach from this one, its own among them. */
+function reachedFrom(start: Converted, targets: Map<string, Set<string | null>>): Set<string> {
+  const reached = new Set([start.board.id]);
+  for (const id of reached) targets.get(id)?.forEach((next) => next && reached.add(next));
+  return reached;
+}
+
+export interface Linked {
+  root: Converted;
+  brokenLinks: number;
+  unlinkedBoards: number;
+}
+
+/** Points each tile at its board. Where the file names no root, it is the board that reaches most. */
+export function linkBoards(boards: [Converted, ...Converted[]], file: BoardFile): Linked {
+  const byName = new Map(boards.map((one) => [one.source.name, one]));
+  const atPath = (path?: string, from?: string): Converted | undefined =>
+    byName.get(file.find(path, from)?.name ?? '');
+  const targetOf = ({ path, id = '' }: ObfLink, from: string): Converted | undefined =>
+    atPath(path, from) ??
+    atPath(file.manifest.paths?.boards.get(id)) ??
+    boards.find(({ source }) => !!id && source.id === id);
+
+  let brokenLinks = 0;
+  for (const { links, source } of boards) {
+    for (const [tile, link] of links) {
+      if (link === 'home') continue;
+      tile.linkBoardId = targetOf(link, source.name)?.board.id ?? null;
+      if (!tile.linkBoardId) brokenLinks += 1;
+    }
+  }
+
+  const targets = new Map(
+    boards.map(({ board, tiles }) => [board.id, new Set(tiles.map((tile) => tile.linkBoardId))]),
+  );
+  const reach = (one: Converted): number =>
+    one.tiles.length > 0 ? reachedFrom(one, targets).size : 0;
+  function widest(): Converted {
+    const reaches = boards.map(reach);
+    return boards[reaches.indexOf(Math.max(...reaches))] ?? boards[0];
+  }
+  const root = atPath(file.manifest.root) ?? widest();
+
+  for (const { links } of boards) {
+    for (const [tile, link] of links) if (link === 'home') tile.linkBoardId = root.board.id;
+  }
+  return { root, brokenLinks, unlinkedBoards: boards.length - reachedFrom(root, targets).size };
+}
