@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
 
 import { lockoutLeftMs, PIN_TRIES, readSecurity, tryPin } from '@/services/lock/pin';
+import { counted } from '@/services/text';
 import type { ParentSecurity } from '@/types/family';
 
 import { useBurrow } from './useBurrow';
@@ -45,9 +46,7 @@ export function usePinCheck(onPass: () => void): PinCheck {
     show(result.security);
     const failed = result.security?.failedAttempts;
     const left = PIN_TRIES - (failed ?? 0);
-    setProblem(
-      failed ? `That is not the PIN. ${left} ${left === 1 ? 'try' : 'tries'} left.` : null,
-    );
+    setProblem(failed ? `That is not the PIN. ${counted(left, 'try', 'tries')} left.` : null);
   });
 
   const lockedSeconds = Math.ceil((found?.leftMs ?? 0) / 1000);

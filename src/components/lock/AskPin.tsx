@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, type ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { useBurrow } from '@/hooks/useBurrow';
+import { useEnrolled } from '@/hooks/useDeviceAnswer';
 import { usePinCheck } from '@/hooks/usePinCheck';
 
 import { LostPin } from './LostPin';
@@ -19,13 +20,15 @@ interface Props {
 export function AskPin({ note, allowBiometrics, onPass }: Props): ReactNode {
   const { biometrics } = useBurrow().device;
   const { security, lockedSeconds, problem, check } = usePinCheck(onPass);
-  const canScan = !!allowBiometrics && !!security?.biometricEnabled && lockedSeconds === 0;
+  const isEnrolled = useEnrolled();
+  const canScan =
+    !!allowBiometrics && !!isEnrolled && !!security?.biometricEnabled && lockedSeconds === 0;
 
   async function scan(): Promise<void> {
     if (await biometrics.scan('Unlock parent mode').catch(() => false)) onPass();
   }
 
-  const hasBeenRead = security !== undefined;
+  const hasBeenRead = security !== undefined && isEnrolled !== undefined;
   const offerScan = useEffectEvent(() => canScan && void scan());
   useEffect(() => void (hasBeenRead && offerScan()), [hasBeenRead]);
 

@@ -4,12 +4,14 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
 import { useBurrow } from '@/hooks/useBurrow';
+import { useOuting } from '@/hooks/useOuting';
 
 import { ChoosePin } from './ChoosePin';
 
 /** For a PIN that the device itself has lost, as Android can. A forgotten PIN never leads here. */
 export function LostPin({ onSaved }: { onSaved(): void }): ReactNode {
   const { biometrics } = useBurrow().device;
+  const outing = useOuting();
   const [isOwner, setIsOwner] = useState<boolean>();
 
   // A device with no screen lock has no owner to tell apart, and the family must not be shut out.
@@ -25,7 +27,7 @@ export function LostPin({ onSaved }: { onSaved(): void }): ReactNode {
     >
       <Button
         label="Choose a new PIN"
-        onPress={() => proveOwner().then(setIsOwner, () => setIsOwner(false))}
+        onPress={() => outing(proveOwner).then(setIsOwner, () => setIsOwner(false))}
       />
       {isOwner === false && <Notice warning text="The device was not unlocked. Try again." />}
     </EmptyState>

@@ -1,7 +1,7 @@
 import { bytesToHex } from '@noble/hashes/utils.js';
 import { z } from 'zod';
 
-import type { Device } from '@/services/device/Device';
+import type { Device, Secrets } from '@/services/device/Device';
 import * as field from '@/services/records/fields';
 import { decode, encode, type SavedRecord } from '@/services/records/SavedRecord';
 import { RecordUnavailable } from '@/services/records/troubles';
@@ -28,9 +28,28 @@ const securityRecord: SavedRecord<ParentSecurity | null> = {
   empty: null,
 };
 
-async function store({ secrets }: Vault, security: ParentSecurity): Promise<ParentSecurity> {
+const unsavedTries = new WeakMap<Secrets, ParentSecurity>();
+
+async function store({ secrets }: Vault, security: ParentSecurity): Promise<void> {
   await secrets.set(securityRecord.key, encode(securityRecord, security));
+  unsavedTries.delete(secrets);
+}
+
+/**
+ * Saves the count of tries, or failing that keeps it in memory. A full disk must neither allow
+ * endless guesses nor keep a parent from the screens where they can free some room.
+ */
+async function storeTries(vault: Vault, security: ParentSecurity): Promise<ParentSecurity> {
+  await store(vault, security).catch(() => unsavedTries.set(vault.secrets, security));
   return security;
+}
+
+async function load({ secrets }: Vault): Promise<ParentSecurity | null> {
+  const text = await secrets.get(securityRecord.key);
+  if (text === null) return null;
+  const saved = decode(securityRecord, text);
+  if (saved.state === 'newer') throw new RecordUnavailable('newer');
+  return saved.state === 'good' ? saved.data : null;
 }
 
 const lockoutFromNow = (): string => new Date(Date.now() + LOCKOUT_MS).toISOString();
@@ -41,14 +60,10 @@ export function lockoutLeftMs({ lockedUntil }: ParentSecurity, now: number): num
 
 /** Null means that the device has lost the secret. A rejection means "try again", not "no PIN". */
 export async function readSecurity(vault: Vault): Promise<ParentSecurity | null> {
-  const text = await vault.secrets.get(securityRecord.key);
-  if (text === null) return null;
-  const saved = decode(securityRecord, text);
-  if (saved.state === 'newer') throw new RecordUnavailable('newer');
-  const security = saved.state === 'good' ? saved.data : null;
+  const security = unsavedTries.get(vault.secrets) ?? (await load(vault));
   // A clock that was put back must not stretch a lockout.
   return security && lockoutLeftMs(security, Date.now()) > LOCKOUT_MS
-    ? store(vault, { ...security, lockedUntil: lockoutFromNow() })
+    ? storeTries(vault, { ...security, lockedUntil: lockoutFromNow() })
     : security;
 }
 
@@ -80,10 +95,7 @@ export async function tryPin(
 
   const cleared = { ...security, failedAttempts: 0, lockedUntil: null };
   if ((await vault.hashing.sha256(security.pinSalt + pin)) === security.pinHash) {
-    // A full disk must not keep a parent from the screens where they can free some room.
-    if (security.failedAttempts > 0 || security.lockedUntil) {
-      await store(vault, cleared).catch(() => {});
-    }
+    if (security.failedAttempts > 0 || security.lockedUntil) await storeTries(vault, cleared);
     return { passed: true, security: cleared };
   }
 
@@ -92,5 +104,5 @@ export async function tryPin(
     failedAttempts < PIN_TRIES
       ? { ...cleared, failedAttempts }
       : { ...cleared, lockedUntil: lockoutFromNow() };
-  return { passed: false, security: await store(vault, next) };
+  return { passed: false, security: await storeTries(vault, next) };
 }

@@ -22,11 +22,17 @@ export function createUnlockWatch(promptsLeaveApp: boolean, lock: () => void): U
   let busy = 0;
   let outings = 0;
   let leftAt: number | null = null;
+  let inBackground = false;
 
   function noteActivity(): void {
     lastActivity = Date.now();
     clearTimeout(timer);
     if (watching) timer = setTimeout(() => (busy > 0 ? noteActivity() : lock()), IDLE_MS);
+  }
+
+  function leave(forAPrompt: boolean): void {
+    if (promptsLeaveApp && forAPrompt) leftAt ??= Date.now();
+    else lock();
   }
 
   // A clock that has gone backwards counts as too long.
@@ -38,6 +44,8 @@ export function createUnlockWatch(promptsLeaveApp: boolean, lock: () => void): U
       watching = true;
       leftAt = null;
       noteActivity();
+      // The answer to a PIN or a finger can arrive just after the app has left the screen.
+      if (inBackground) leave(true);
     },
     stop() {
       watching = false;
@@ -45,12 +53,9 @@ export function createUnlockWatch(promptsLeaveApp: boolean, lock: () => void): U
     },
     noteActivity,
     notePresence(presence) {
+      inBackground = presence === 'background';
       if (!watching || presence === 'inactive') return;
-      if (presence === 'background') {
-        if (promptsLeaveApp && outings > 0) leftAt ??= Date.now();
-        else lock();
-        return;
-      }
+      if (inBackground) return leave(outings > 0);
       // Timers stand still while the app is away, so the clock decides on its return.
       const stayedOut = leftAt !== null && isOver(leftAt, OUTING_GRACE_MS);
       leftAt = null;
@@ -71,6 +76,7 @@ export function createUnlockWatch(promptsLeaveApp: boolean, lock: () => void): U
         return await work();
       } finally {
         outings -= 1;
+        noteActivity();
       }
     },
   };
