@@ -14,14 +14,15 @@ export const lockSlice: Slice<LockSlice> =
   (set, get) => ({
     unlocked: false,
     unlock() {
-      unlockWatch.start();
       set({ unlocked: true });
-      if (get().stage === 'ready') void get().refreshEntitlement();
+      unlockWatch.start();
+      if (get().unlocked && get().stage === 'ready') void get().refreshEntitlement();
     },
     lock() {
       unlockWatch.stop();
       voice.silence();
       void get().parkDraft();
+      void get().retryEntitlementSave();
       get().question?.answer(false);
       set({ unlocked: false, toast: null });
     },
