@@ -1,11 +1,16 @@
+import { useFocusEffect } from '@react-navigation/native';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Lock from 'lucide-react-native/icons/lock';
 import Settings from 'lucide-react-native/icons/settings';
 import Sprout from 'lucide-react-native/icons/sprout';
-import type { ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
+import { BackHandler, Platform } from 'react-native';
 
+import { DamageNotices } from '@/components/settings/DamageNotices';
+import { SilenceNotices } from '@/components/settings/SilenceNotices';
+import { LapseNotice } from '@/components/subscription/LapseNotice';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
@@ -13,12 +18,29 @@ import { Screen } from '@/components/ui/Screen';
 import { useBurrowState } from '@/hooks/useBurrow';
 import { usePlan } from '@/hooks/usePlan';
 import { useResumeDraft } from '@/hooks/useResumeDraft';
+import { useTrackerRoute } from '@/hooks/useTrackerRoute';
 import type { ScreenProps } from '@/types/routes';
+
+/** With no screen beneath this one, Android's Back would otherwise close the app. */
+function useAndroidBack(onBack: () => void): void {
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS !== 'android') return;
+      const presses = BackHandler.addEventListener('hardwareBackPress', () => {
+        onBack();
+        return true;
+      });
+      return () => presses.remove();
+    }, [onBack]),
+  );
+}
 
 export default function ParentHomeScreen({ navigation }: ScreenProps<'ParentHome'>): ReactNode {
   const lock = useBurrowState((state) => state.lock);
   const plan = usePlan();
+  const trackerRoute = useTrackerRoute();
   useResumeDraft();
+  useAndroidBack(lock);
 
   return (
     <Screen
@@ -26,6 +48,9 @@ export default function ParentHomeScreen({ navigation }: ScreenProps<'ParentHome
       onBack={null}
       footer={<Button label="Back to Kid mode" icon={Lock} onPress={lock} />}
     >
+      <SilenceNotices />
+      <DamageNotices />
+      <LapseNotice />
       <Card flush>
         <Row
           label="Boards"
@@ -43,7 +68,7 @@ export default function ParentHomeScreen({ navigation }: ScreenProps<'ParentHome
           label="Tracker"
           detail="Check-ins, and what helps"
           icon={ChartLine}
-          onPress={() => navigation.navigate(plan.tracker ? 'Tracker' : 'Subscription')}
+          onPress={() => navigation.navigate(trackerRoute)}
         />
       </Card>
       <Card flush>

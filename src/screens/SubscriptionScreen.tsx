@@ -1,7 +1,79 @@
-import type { ReactNode } from 'react';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 
+import { LegalRows } from '@/components/settings/LegalRows';
+import { OptionRow } from '@/components/settings/OptionRow';
+import { Waiting } from '@/components/settings/Waiting';
+import { PlanStatus } from '@/components/subscription/PlanStatus';
+import { PremiumPoints } from '@/components/subscription/PremiumPoints';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Notice } from '@/components/ui/Notice';
+import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { usePaywall } from '@/hooks/usePaywall';
+import { usePlan } from '@/hooks/usePlan';
+import type { Offer } from '@/services/billing/BillingService';
+import { RENEWAL } from '@/services/billing/wording';
+
+const priceOf = ({ price, period }: Offer): string => `${price} a ${period}`;
 
 export default function SubscriptionScreen(): ReactNode {
-  return <Screen title="Subscription" />;
+  const { premium } = usePlan();
+  const { offers, askForOffers, subscribe, restore, waiting } = usePaywall();
+  const [chosenId, setChosenId] = useState<string>();
+  const chosen = offers?.find(({ productId }) => productId === chosenId) ?? offers?.[0];
+
+  function footer(): ReactNode {
+    if (waiting) return <Waiting label="Waiting for the store" />;
+    if (premium) return null;
+    if (!offers) return <Waiting label="Getting the prices" />;
+    if (!chosen) return <Button label="Try again" onPress={askForOffers} />;
+    return (
+      <>
+        <Text size="small" tone="quiet" centered>{`${priceOf(chosen)}, until you cancel`}</Text>
+        <Button label="Subscribe" onPress={() => subscribe(chosen)} />
+      </>
+    );
+  }
+
+  return (
+    <Screen title="Subscription" footer={footer()}>
+      {!premium && offers?.length === 0 && (
+        <Notice warning text="The store has not given its prices. Check your connection." />
+      )}
+      <PlanStatus />
+      <PremiumPoints />
+      {!premium && chosen && (
+        <Card flush>
+          <View role="radiogroup" aria-label="How often to pay">
+            {offers?.map((offer) => (
+              <OptionRow
+                key={offer.productId}
+                label={priceOf(offer)}
+                detail={`Renews every ${offer.period}`}
+                selected={offer === chosen}
+                onPress={() => setChosenId(offer.productId)}
+              />
+            ))}
+          </View>
+        </Card>
+      )}
+      <Card flush>
+        <Row
+          label="Restore"
+          detail="Find a subscription you already have"
+          icon={RefreshCw}
+          trailing={null}
+          onPress={restore}
+        />
+        <LegalRows />
+      </Card>
+      <Text size="small" tone="quiet">
+        {RENEWAL}
+      </Text>
+    </Screen>
+  );
 }

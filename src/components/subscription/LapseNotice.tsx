@@ -1,0 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { useBurrowState } from '@/hooks/useBurrow';
+import { usePlan } from '@/hooks/usePlan';
+import { useRecord } from '@/hooks/useRecord';
+import { useSave } from '@/hooks/useSave';
+import { acknowledgeLapse, lapseRecord } from '@/services/billing/cache';
+import { KEPT_AFTER_LAPSE, UNCONFIRMED } from '@/services/billing/wording';
+import { entitlementOf } from '@/store/slices/plan';
+
+/** Explains why the child has fewer boards and steps than before. */
+export function LapseNotice(): ReactNode {
+  const navigation = useNavigation();
+  const save = useSave();
+  const { premium } = usePlan();
+  const hasLapsed = useRecord(lapseRecord);
+  const isPaused = useBurrowState((state) => !!entitlementOf(state)?.isPremium);
+
+  if (premium || !(hasLapsed || isPaused)) return null;
+  return (
+    <Notice warning text={isPaused ? UNCONFIRMED : `Premium has ended. ${KEPT_AFTER_LAPSE}`}>
+      <Button label="See subscription" onPress={() => navigation.navigate('Subscription')} />
+      {!isPaused && <Button label="Not now" kind="plain" onPress={() => save(acknowledgeLapse)} />}
+    </Notice>
+  );
+}

@@ -1,0 +1,5 @@
+/** One headed part of a page of reading. */
+export interface Passage {
+  heading: string;
+  paragraphs: string[];
+}
