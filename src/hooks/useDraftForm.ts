@@ -20,13 +20,15 @@ interface Options<Values extends FieldValues> {
   edit(values: Values): Edit;
   /** Goes back, unless given. */
   onSaved?(values: Values): void;
+  /** Goes back, unless given. */
+  onAbandoned?(): void;
 }
 
 export interface DraftForm<Values extends FieldValues> {
   form: UseFormReturn<Values, unknown, Values>;
   submit(): void;
   saving: boolean;
-  /** Goes back with no question asked, as after deleting the thing being edited. */
+  /** Leaves with no question asked, as after deleting the thing being edited. */
   abandon(): void;
 }
 
@@ -39,6 +41,7 @@ export function useDraftForm<Values extends FieldValues>({
   defaults,
   edit,
   onSaved,
+  onAbandoned,
 }: Options<Values>): DraftForm<Values> {
   const { store, device } = useBurrow();
   const navigation = useNavigation();
@@ -131,7 +134,7 @@ export function useDraftForm<Values extends FieldValues>({
     saving,
     abandon() {
       discard();
-      navigation.goBack();
+      (onAbandoned ?? navigation.goBack)();
     },
   };
 }

@@ -4,9 +4,8 @@ import type { ReactNode } from 'react';
 
 import { Wrap } from '@/components/ui/Chip';
 import { PermissionNotice } from '@/components/ui/Notice';
+import { WrapButton } from '@/components/ui/WrapButton';
 import type { PhotoPicker } from '@/hooks/usePhotoPicker';
-
-import { WrapButton } from './WrapButton';
 
 export function PhotoButtons({ picker }: { picker: PhotoPicker }): ReactNode {
   const { pick, busy, cameraDenied } = picker;

@@ -15,11 +15,10 @@ import { Wrap } from '@/components/ui/Chip';
 import { Labelled } from '@/components/ui/Field';
 import { PermissionNotice } from '@/components/ui/Notice';
 import { ProgressBar } from '@/components/ui/ProgressBar';
+import { WrapButton } from '@/components/ui/WrapButton';
 import { useBurrow } from '@/hooks/useBurrow';
 import { CLIP_SECONDS, useClipRecorder } from '@/hooks/useClipRecorder';
 import { useSettings } from '@/hooks/useRecord';
-
-import { WrapButton } from './WrapButton';
 
 const ERRORS = {
   empty: 'Nothing was recorded. Tap Record, say the word, then tap Stop.',

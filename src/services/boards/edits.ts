@@ -3,6 +3,7 @@ import type { Edit, Transaction } from '@/services/records/transaction';
 import { boardsRecord, MAX_SLOTS, tilesRecord } from '@/services/talk/records';
 import type { Board, Tile } from '@/types/talk';
 
+import { groupBoards } from './listing';
 import { freeSlots, inSlotOrder, swapSlots } from './slots';
 
 /** A tile that has yet to be given a place. */
@@ -78,18 +79,6 @@ export function deleteBoards(boardIds: string[]): Edit {
     await arrangeBoards((boards) => boards.filter(({ id }) => !going.has(id)))(transaction);
     for (const id of going) await transaction.remove(tilesRecord(id));
   };
-}
-
-/** The boards as the parent orders them: those of one import together, and any other alone. */
-export function groupBoards(boards: readonly Board[]): Board[][] {
-  const groups = new Map<string, Board[]>();
-  for (const board of boards) {
-    const key = board.setId ? `set ${board.setId}` : board.id;
-    const group = groups.get(key) ?? [];
-    group.push(board);
-    groups.set(key, group);
-  }
-  return [...groups.values()];
 }
 
 /** Moves a board, with the rest of its set, to where another is in the order. */

@@ -3,14 +3,27 @@ import type { Tile } from '@/types/talk';
 
 type Placed = Pick<Tile, 'position'>;
 
-/** A slot's row and column, counted from 0. */
-export function placeOf(slot: number, columns: number): { row: number; column: number } {
+/** Counted from 0. */
+interface Place {
+  row: number;
+  column: number;
+}
+
+export function placeOf(slot: number, columns: number): Place {
   return { row: Math.floor(slot / columns), column: slot % columns };
 }
 
 export function describePlace(slot: number, columns: number): string {
   const { row, column } = placeOf(slot, columns);
   return `row ${row + 1}, column ${column + 1}`;
+}
+
+/** Null past the top or a side of the board. */
+export function slotBeside(slot: number, columns: number, by: Place): number | null {
+  const from = placeOf(slot, columns);
+  const row = from.row + by.row;
+  const column = from.column + by.column;
+  return row < 0 || column < 0 || column >= columns ? null : row * columns + column;
 }
 
 /** Every gap of a board, in order. */

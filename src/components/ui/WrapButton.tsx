@@ -1,8 +1,9 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
 import { space } from '@/theme';
+
+import { Button } from './Button';
 
 /** A button that shares a line of a `Wrap`, and takes a whole one where the text is large. */
 export function WrapButton(props: ComponentProps<typeof Button>): ReactNode {

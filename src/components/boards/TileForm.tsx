@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+
+import { ColorField } from '@/components/media/ColorField';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Screen } from '@/components/ui/Screen';
+import { useDraftForm } from '@/hooks/useDraftForm';
+import { usePlan } from '@/hooks/usePlan';
+import { changeTile, createTile, tileForm, tileValues } from '@/services/boards/tileForm';
+import type { Tile } from '@/types/talk';
+
+import { DeleteButton, tileDeletion } from './DeleteButton';
+import { TileOptions } from './TileOptions';
+import { TileWord } from './TileWord';
+
+interface Props {
+  tile: Tile;
+  isNew: boolean;
+  onSaved(): void;
+}
+
+export function TileForm({ tile, isNew, onSaved }: Props): ReactNode {
+  const plan = usePlan();
+  const { form, submit, saving, abandon } = useDraftForm({
+    schema: tileForm(tile),
+    defaults: tileValues(tile),
+    edit: (values) => (isNew ? createTile : changeTile)(tile, values, plan),
+    onSaved,
+  });
+
+  return (
+    <Screen
+      title={isNew ? 'New tile' : 'Edit tile'}
+      footer={<Button label="Save" busy={saving} onPress={submit} />}
+    >
+      <TileWord form={form} isNew={isNew} />
+      <Card>
+        <ColorField control={form.control} name="color" />
+      </Card>
+      <TileOptions control={form.control} tile={tile} isNew={isNew} />
+      {!isNew && <DeleteButton {...tileDeletion(tile)} onDeleted={abandon} />}
+    </Screen>
+  );
+}
