@@ -3,8 +3,9 @@ import { subDays } from 'date-fns/subDays';
 import { localDate, monthOf } from '@/services/calendar';
 import { libraryPath } from '@/services/pictures/paths';
 import type { Edit } from '@/services/records/transaction';
+import { newStep } from '@/services/routine/blanks';
 import { routineRecord, ticksRecord } from '@/services/routine/records';
-import { EVERY_DAY, WEEKDAYS, WEEKEND } from '@/services/routine/weekdays';
+import { WEEKDAYS, WEEKEND } from '@/services/routine/weekdays';
 import { WORD_CLASSES } from '@/services/talk/wordClasses';
 import type { RoutineCategory, RoutineStep, StepCompletion } from '@/types/routine';
 
@@ -43,20 +44,14 @@ function stepsUpTo(count: number): RoutineStep[] {
   const rounds = Array.from({ length: Math.ceil(count / HABITS.length) }, (_, round) =>
     HABITS.map(([label, picture, categoryId, more], index): RoutineStep => {
       const position = round * HABITS.length + index;
-      return {
+      return newStep({
         id: `step-${position}`,
         categoryId,
         label: round === 0 ? label : `${label} ${round + 1}`,
         imagePath: libraryPath(picture),
-        audioPath: null,
-        time: null,
-        weekdays: EVERY_DAY,
-        minutes: null,
-        skippedOn: null,
         position,
-        isSample: false,
         ...more,
-      };
+      });
     }),
   );
   return rounds.flat().slice(0, count);

@@ -6,7 +6,8 @@ import { useBurrow } from '@/hooks/useBurrow';
 import { useKidArea } from '@/hooks/useKidArea';
 import { usePlan } from '@/hooks/usePlan';
 import { useSettings } from '@/hooks/useRecord';
-import { minutesInPlan, timeInWords } from '@/services/routine/day';
+import { minutesInPlan } from '@/services/routine/day';
+import { timeAndCategory } from '@/services/routine/wording';
 import type { Size } from '@/services/talk/grid';
 import { tileColors } from '@/services/talk/tileColors';
 import { radius, target, useTheme } from '@/theme';
@@ -42,8 +43,7 @@ export const StepCard = memo(function StepCard({
 
   const category = categories.find(({ id }) => id === step.categoryId);
   const { fill, border } = tileColors(category?.color ?? colors.card, highContrast);
-  const time = step.time && timeInWords(step.time, uses24HourClock);
-  const detail = [time, category?.name].filter(Boolean).join(' · ');
+  const detail = timeAndCategory(step, categories, uses24HourClock);
 
   const edge = current ? 4 : 2;
   const width = size.width - 2 * edge;

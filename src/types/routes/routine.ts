@@ -1,3 +1,8 @@
 export type RoutineRoutes = {
   RoutineEditor: undefined;
+  StepEditor: { stepId?: string };
+  Categories: undefined;
+  CategoryEditor: { categoryId?: string };
+  ReadyRoutines: undefined;
+  CalmSettings: undefined;
 };

@@ -1,0 +1,50 @@
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+
+import { Card } from '@/components/ui/Card';
+import { Chip, Wrap } from '@/components/ui/Chip';
+import { Text } from '@/components/ui/Text';
+import { usePageWidth } from '@/hooks/usePageWidth';
+import type { ReadyRoutine } from '@/services/routine/readyMade';
+import { space } from '@/theme';
+
+import { StepBadge } from './StepBadge';
+
+interface Props {
+  routine: ReadyRoutine;
+  onAdd(): void;
+  onReplaceSample?(): void;
+}
+
+export function ReadyRoutineCard({
+  routine: { title, category, steps },
+  onAdd,
+  onReplaceSample,
+}: Props): ReactNode {
+  const size = Math.min(72, Math.floor((usePageWidth() - space.xl) / 5 - space.sm));
+  return (
+    <Card style={{ gap: space.sm }}>
+      <Text role="heading" aria-level={2} size="large" bold>
+        {title}
+      </Text>
+      <Wrap>
+        {steps.map(({ label, imagePath }) => (
+          <StepBadge key={label} color={category.color} imagePath={imagePath} size={size} />
+        ))}
+      </Wrap>
+      <Text size="small" tone="quiet">
+        {steps.map(({ label }) => label).join(', ')}
+      </Text>
+      <Wrap>
+        <Chip label="Add" name={`Add ${title}`} icon={Plus} selected onPress={onAdd} />
+        {onReplaceSample && (
+          <Chip
+            label="Replace the sample"
+            name={`Replace the sample with ${title}`}
+            onPress={onReplaceSample}
+          />
+        )}
+      </Wrap>
+    </Card>
+  );
+}

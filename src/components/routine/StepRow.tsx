@@ -1,0 +1,75 @@
+import { useNavigation } from '@react-navigation/native';
+import Lock from 'lucide-react-native/icons/lock';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Chip, Wrap } from '@/components/ui/Chip';
+import { Row } from '@/components/ui/Row';
+import { usePlan } from '@/hooks/usePlan';
+import type { RoutineDay } from '@/hooks/useRoutineDay';
+import { useSave } from '@/hooks/useSave';
+import { skipStep } from '@/services/routine/steps';
+import { daysAndLength, dotted, timeAndCategory } from '@/services/routine/wording';
+import { space, useTheme } from '@/theme';
+import type { RoutineStep } from '@/types/routine';
+
+import { StepBadge } from './StepBadge';
+
+interface Props {
+  step: RoutineStep;
+  day: RoutineDay;
+  readOnly: boolean;
+  /** Says whether it is done today, and offers to skip it. */
+  forToday: boolean;
+}
+
+export const StepRow = memo(function StepRow({ step, day, readOnly, forToday }: Props): ReactNode {
+  const navigation = useNavigation();
+  const { colors, fontScale } = useTheme();
+  const plan = usePlan();
+  const save = useSave();
+  const { categories } = day.routine;
+  const skipped = step.skippedOn === day.date;
+  const verb = skipped ? 'Bring back' : 'Skip';
+
+  return (
+    <Wrap style={styles.line}>
+      <View style={[styles.row, { flexBasis: 220 * fontScale }]}>
+        <Row
+          label={step.label}
+          detail={dotted(
+            skipped && 'Skipped today',
+            forToday && day.tickedIds.includes(step.id) && 'Done',
+            timeAndCategory(step, categories, day.uses24HourClock),
+            !forToday && daysAndLength(step),
+            readOnly && 'Read-only',
+          )}
+          leading={
+            <StepBadge
+              color={categories.find(({ id }) => id === step.categoryId)?.color}
+              imagePath={step.imagePath}
+            />
+          }
+          trailing={readOnly ? <Lock color={colors.quiet} size={20} /> : null}
+          onPress={() => navigation.navigate('StepEditor', { stepId: step.id })}
+        />
+      </View>
+      {forToday && (
+        <View style={styles.skip}>
+          <Chip
+            label={verb}
+            name={`${verb} ${step.label} today`}
+            selected={skipped}
+            onPress={() => save(skipStep(step.id, skipped ? null : day.date, plan))}
+          />
+        </View>
+      )}
+    </Wrap>
+  );
+});
+
+const styles = StyleSheet.create({
+  line: { gap: 0, alignItems: 'center', justifyContent: 'flex-end' },
+  row: { flexGrow: 1, flexShrink: 1 },
+  skip: { padding: space.sm },
+});

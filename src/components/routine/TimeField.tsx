@@ -1,0 +1,55 @@
+import { lightFormat } from 'date-fns/lightFormat';
+import Clock from 'lucide-react-native/icons/clock';
+import { useState, type ReactNode } from 'react';
+import { useController, type Control } from 'react-hook-form';
+
+import { Button } from '@/components/ui/Button';
+import { Wrap } from '@/components/ui/Chip';
+import { Labelled } from '@/components/ui/Field';
+import { useBurrow } from '@/hooks/useBurrow';
+import type { StepValues } from '@/services/routine/stepForm';
+import { timeInWords } from '@/services/routine/wording';
+
+const FIRST_GUESS = '08:00';
+/** The picker needs a date. Today will not do: when the clocks go forward, it lacks an hour. */
+const PLAIN_DAY = '2025-01-15';
+
+export function TimeField({ control }: { control: Control<StepValues> }): ReactNode {
+  const { MomentPicker, system } = useBurrow().device;
+  const { value, onChange } = useController({ control, name: 'time' }).field;
+  const [picking, setPicking] = useState(false);
+
+  function toggle(): void {
+    // Wheels report only a change, so the time that they open on must already be the value.
+    if (!value) onChange(FIRST_GUESS);
+    setPicking(!picking);
+  }
+
+  function remove(): void {
+    setPicking(false);
+    onChange(null);
+  }
+
+  return (
+    <Labelled label="Time" hint="Optional. It is only shown, and a step is never late.">
+      <Wrap>
+        <Button
+          label={value ? `At ${timeInWords(value, system.uses24HourClock())}` : 'Add a time'}
+          kind="secondary"
+          icon={Clock}
+          onPress={toggle}
+        />
+        {!!value && <Button label="Remove time" kind="plain" onPress={remove} />}
+      </Wrap>
+      {picking && (
+        <MomentPicker
+          mode="time"
+          label="Time"
+          value={new Date(`${PLAIN_DAY}T${value ?? FIRST_GUESS}:00`)}
+          onChange={(moment) => onChange(lightFormat(moment, 'HH:mm'))}
+          onClose={() => setPicking(false)}
+        />
+      )}
+    </Labelled>
+  );
+}

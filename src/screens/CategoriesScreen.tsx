@@ -1,0 +1,48 @@
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+
+import { StepBadge } from '@/components/routine/StepBadge';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Row } from '@/components/ui/Row';
+import { Screen } from '@/components/ui/Screen';
+import { useRecord } from '@/hooks/useRecord';
+import { routineRecord } from '@/services/routine/records';
+import { stepsInWords } from '@/services/routine/wording';
+import type { ScreenProps } from '@/types/routes';
+
+export default function CategoriesScreen({ navigation }: ScreenProps<'Categories'>): ReactNode {
+  const { categories, steps } = useRecord(routineRecord) ?? routineRecord.empty;
+  return (
+    <Screen
+      title="Categories"
+      footer={
+        <Button
+          label="Add category"
+          icon={Plus}
+          onPress={() => navigation.navigate('CategoryEditor', {})}
+        />
+      }
+    >
+      {categories.length === 0 ? (
+        <EmptyState
+          title="No categories yet"
+          message="A category gives a part of the day, such as Bedtime, its own name and colour."
+        />
+      ) : (
+        <Card flush>
+          {categories.map(({ id, name, color }) => (
+            <Row
+              key={id}
+              label={name}
+              detail={stepsInWords(steps.filter((step) => step.categoryId === id).length)}
+              leading={<StepBadge color={color} size={36} />}
+              onPress={() => navigation.navigate('CategoryEditor', { categoryId: id })}
+            />
+          ))}
+        </Card>
+      )}
+    </Screen>
+  );
+}

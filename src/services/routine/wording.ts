@@ -1,0 +1,34 @@
+import type { RoutineCategory, RoutineStep } from '@/types/routine';
+
+import { daysInWords } from './weekdays';
+
+/** "HH:mm" in the form of the device's clock. */
+export function timeInWords(time: string, uses24HourClock: boolean): string {
+  if (uses24HourClock) return time;
+  const hour = Number(time.slice(0, 2));
+  return `${hour % 12 || 12}${time.slice(2)}\u00A0${hour < 12 ? 'am' : 'pm'}`;
+}
+
+export function stepsInWords(count: number): string {
+  return count === 1 ? '1 step' : `${count || 'No'} steps`;
+}
+
+export function dotted(...parts: (string | null | undefined | false)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+/** What the child sees under a step's label. */
+export function timeAndCategory(
+  step: RoutineStep,
+  categories: RoutineCategory[],
+  uses24HourClock: boolean,
+): string {
+  return dotted(
+    step.time && timeInWords(step.time, uses24HourClock),
+    categories.find(({ id }) => id === step.categoryId)?.name,
+  );
+}
+
+export function daysAndLength({ weekdays, minutes }: RoutineStep): string {
+  return dotted(daysInWords(weekdays), minutes !== null && `${minutes}\u00A0min`);
+}
