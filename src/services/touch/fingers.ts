@@ -58,13 +58,15 @@ export function createFingers(): Fingers {
   function choose(finger: Finger): void {
     const { target, identity } = finger;
     const at = Date.now();
-    // Each ignored repeat restarts the wait, so a run of taps gives one word however long it is.
+    // The wait runs from the last word and not the last tap, or steady tapping would never speak.
     const isRepeat =
       !!lastChoice &&
       lastChoice.identity === identity &&
       Math.abs(at - lastChoice.at) < target.aids().ignoreRepeatsMs;
-    lastChoice = { identity, at };
-    if (!isRepeat && target.identity() === identity) target.select();
+    if (!isRepeat && target.identity() === identity) {
+      lastChoice = { identity, at };
+      target.select();
+    }
 
     let cameEarlier = true;
     for (const other of fingers.values()) {
@@ -73,6 +75,15 @@ export function createFingers(): Fingers {
       // Two fingers on one tile are one tap.
       if (other.target === target) spend(other);
     }
+  }
+
+  function joinsAnother(finger: Finger): boolean {
+    return [...fingers.values()].some(
+      (other) =>
+        other !== finger &&
+        other.target === finger.target &&
+        finger.downAt - other.downAt <= RESTING_MS,
+    );
   }
 
   function forget(id: number | string): void {
@@ -98,6 +109,7 @@ export function createFingers(): Fingers {
       fingers.set(id, finger);
       const { holdMs, selectOnTouch } = target.aids();
       if (holdMs > 0) finger.hold = setTimeout(() => choose(finger), holdMs);
+      else if (selectOnTouch && joinsAnother(finger)) spend(finger);
       else if (selectOnTouch) choose(finger);
       target.showPressed(true);
     },
