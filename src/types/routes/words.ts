@@ -1,5 +1,6 @@
 export type WordRoutes = {
   ReadyBoards: undefined;
+  ReadyBoard: { readyId: string };
   AddMany: { boardId: string };
   FindWord: undefined;
   ImportBoards: undefined;
