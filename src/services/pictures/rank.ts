@@ -11,6 +11,8 @@ const WEIGHTS = new Map<string, number>([
   ...LIGHT_WORDS.split(' ').map((word) => [word, 0.3] as const),
 ]);
 
+export const isLightWord = (word: string): boolean => WEIGHTS.has(word);
+
 /** English puts the thing itself last: "chocolate cake" is a cake. */
 const LATER_WORD_BONUS = 0.1;
 const NAME_BONUS = 0.02;

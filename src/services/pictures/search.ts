@@ -1,5 +1,5 @@
 import { library, type LibraryPicture, type PictureTopic } from './library';
-import { rankPictures } from './rank';
+import { isLightWord, rankPictures } from './rank';
 import { baseForms, splitWords } from './words';
 
 export type { LibraryPicture, PictureTopic };
@@ -33,6 +33,19 @@ export function searchPictures(query: string, limit = 60): LibraryPicture[] {
 /** The path of the picture that the whole label names. A wrong picture is worse than none. */
 export function surePicture(label: string): string | null {
   return namedBy(splitWords(label))?.path ?? null;
+}
+
+/** A guess for a parent to check: what the longest, and then the latest, part of a label names. */
+export function likelyPicture(label: string): string | null {
+  const words = splitWords(label);
+  for (let length = words.length; length > 0; length--) {
+    for (let end = words.length; end >= length; end--) {
+      const part = words.slice(end - length, end);
+      const named = (length === words.length || !part.every(isLightWord)) && namedBy(part);
+      if (named) return named.path;
+    }
+  }
+  return null;
 }
 
 /** Undefined for a family's own photo, and for the app's art. */

@@ -1,0 +1,59 @@
+import Search from 'lucide-react-native/icons/search';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { PictureLibrary } from '@/components/media/PictureLibrary';
+import { PictureOption } from '@/components/media/PictureOption';
+import { Button } from '@/components/ui/Button';
+import { Wrap } from '@/components/ui/Chip';
+import { Dialog } from '@/components/ui/Dialog';
+import { searchPictures } from '@/services/pictures/search';
+import type { OfferedWord } from '@/services/words/addMany';
+import { space, target } from '@/theme';
+
+const MATCHES = 5;
+
+interface Props {
+  word: OfferedWord;
+  onPick(path: string | null): void;
+  onClose(): void;
+}
+
+/** The closest pictures for a word, no picture at all, and the way to the whole library. */
+export function ChangePicture({ word, onPick, onClose }: Props): ReactNode {
+  const matches = searchPictures(word.label, MATCHES);
+  const [browsing, setBrowsing] = useState(matches.length === 0 && !word.imagePath);
+
+  if (browsing) {
+    return (
+      <PictureLibrary opensWith="" selected={word.imagePath} onPick={onPick} onClose={onClose} />
+    );
+  }
+  return (
+    <Dialog title={`A picture for “${word.label}”`} onClose={onClose}>
+      <Wrap role="radiogroup" aria-label="Pictures" style={styles.options}>
+        {[...matches, { path: null, name: 'none' }].map(({ path, name }) => (
+          <PictureOption
+            key={path}
+            path={path}
+            name={name}
+            size={target.roomy}
+            selected={path === word.imagePath}
+            onPick={onPick}
+          />
+        ))}
+      </Wrap>
+      <Button
+        label="Picture library"
+        kind="secondary"
+        icon={Search}
+        onPress={() => setBrowsing(true)}
+      />
+      <Button label="Cancel" kind="plain" onPress={onClose} />
+    </Dialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  options: { justifyContent: 'center', marginVertical: space.sm },
+});

@@ -1,0 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { usePlan } from '@/hooks/usePlan';
+import type { LeftOut } from '@/services/words/addMany';
+import { explainLeftOut } from '@/services/words/explainLeftOut';
+
+export function LeftOutNotes({ leftOut }: { leftOut: LeftOut }): ReactNode {
+  const navigation = useNavigation();
+  const plan = usePlan();
+  const reasons = explainLeftOut(leftOut, plan);
+  if (reasons.length === 0) return null;
+
+  const { noRoom, tooLong } = leftOut;
+  return (
+    <Notice warning={noRoom.length + tooLong.length > 0} text={reasons.join('\n')}>
+      {noRoom.length > 0 && !plan.premium && (
+        <Button
+          label="See Premium"
+          kind="secondary"
+          onPress={() => navigation.navigate('Subscription')}
+        />
+      )}
+    </Notice>
+  );
+}

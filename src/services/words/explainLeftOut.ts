@@ -1,0 +1,35 @@
+import type { Plan } from '@/services/billing/plan';
+import { MAX_SLOTS } from '@/services/talk/records';
+import { characters, counted } from '@/services/text';
+
+import { LONGEST_LABEL, type LeftOut } from './addMany';
+
+const MOST_NAMED = 5;
+
+function quoted(entry: string): string {
+  const start = characters(entry).slice(0, LONGEST_LABEL).join('');
+  return start === entry ? `“${entry}”` : `“${start.trimEnd()}…”`;
+}
+
+function named(entries: string[]): string {
+  const first = entries.slice(0, MOST_NAMED).map(quoted).join(', ');
+  return entries.length > MOST_NAMED
+    ? `${first} and ${counted(entries.length - MOST_NAMED, 'other')}`
+    : first;
+}
+
+/** A sentence for each reason why some of a list will not become tiles. */
+export function explainLeftOut(leftOut: LeftOut, plan: Plan): string[] {
+  const limit = plan.premium
+    ? `a board holds ${counted(MAX_SLOTS, 'tile')}`
+    : `the free demo holds ${plan.tiles} tiles`;
+  const reasons: [string, string[]][] = [
+    [`Left out, as ${limit}`, leftOut.noRoom],
+    [`Left out, as a label holds ${LONGEST_LABEL} characters`, leftOut.tooLong],
+    ['Already on this board', leftOut.onBoard],
+    ['Repeats left out', leftOut.repeated],
+  ];
+  return reasons
+    .filter(([, entries]) => entries.length > 0)
+    .map(([reason, entries]) => `${reason}: ${named(entries)}.`);
+}
