@@ -14,3 +14,19 @@ export interface CheckIn {
   createdAt: string;
   updatedAt: string;
 }
+
+export type Rating = 'mood' | 'energy' | 'stress';
+
+export type Measure = Rating | 'sleepHours';
+
+/** A check-in's three lists of short texts, each of which is an entry. */
+export type EntryList = 'tags' | 'challenges' | 'helps';
+
+/** Enough to find a check-in: its date says which month's record holds it. */
+export type CheckInPlace = Pick<CheckIn, 'id' | 'date'>;
+
+/** A day's check-ins, latest first, and the one value of each measure that they come to. */
+export interface LoggedDay extends Record<Measure, number | null> {
+  date: string;
+  checkIns: CheckIn[];
+}

@@ -5,10 +5,13 @@ import type { SavedRecord } from '@/services/records/SavedRecord';
 import type { Reader } from '@/services/records/transaction';
 import type { CheckIn } from '@/types/tracker';
 
+import { LONGEST_SLEEP, TOP_RATING } from './measures';
+
 /** Every key of the tracker starts with this, so that deleting its data can miss none. */
 export const CHECK_INS_PREFIX = 'check-ins.';
 
-const rating = z.int().min(1).max(5).nullable();
+export const rating = z.int().min(1).max(TOP_RATING).nullable();
+export const sleepHours = z.number().min(0).max(LONGEST_SLEEP).multipleOf(0.5).nullable();
 
 const checkInsOfAMonth: Omit<SavedRecord<CheckIn[]>, 'key'> = {
   schema: z.array(
@@ -18,7 +21,7 @@ const checkInsOfAMonth: Omit<SavedRecord<CheckIn[]>, 'key'> = {
       mood: rating,
       energy: rating,
       stress: rating,
-      sleepHours: z.number().min(0).max(16).multipleOf(0.5).nullable(),
+      sleepHours,
       tags: z.array(field.text),
       challenges: z.array(field.text),
       helps: z.array(field.text),
