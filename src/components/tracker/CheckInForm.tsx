@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import Trash from 'lucide-react-native/icons/trash-2';
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Screen } from '@/components/ui/Screen';
+import { useBurrowState } from '@/hooks/useBurrow';
+import { useDeleteCheckIn } from '@/hooks/useDeleteCheckIn';
+import { useDraftForm } from '@/hooks/useDraftForm';
+import { useOneAtATime } from '@/hooks/useOneAtATime';
+import { usePlan } from '@/hooks/usePlan';
+import { localDate } from '@/services/calendar';
+import { dayName } from '@/services/tracker/dates';
+import { saveCheckIn } from '@/services/tracker/edits';
+import { ENTRY_LISTS } from '@/services/tracker/entries';
+import { checkInForm } from '@/services/tracker/form';
+import { RATINGS } from '@/services/tracker/measures';
+import type { CheckInStart } from '@/services/tracker/start';
+
+import { DayField } from './DayField';
+import { EntriesField } from './EntriesField';
+import { NotesField } from './NotesField';
+import { RatingField } from './RatingField';
+import { SleepField } from './SleepField';
+import { LapseNotice, SubscriptionButton } from './TrackerNotices';
+
+export function CheckInForm({ original, defaults, suggestions }: CheckInStart): ReactNode {
+  const navigation = useNavigation();
+  const inPlan = usePlan().tracker;
+  const tell = useBurrowState((state) => state.tell);
+  const deleteCheckIn = useDeleteCheckIn();
+
+  const { form, submit, saving, abandon } = useDraftForm({
+    schema: checkInForm,
+    defaults,
+    edit: (values) => saveCheckIn(values, suggestions, original),
+    onSaved({ date }) {
+      const today = localDate();
+      // Today's is at the top of the list, where a toast would only hide it.
+      if (date !== today) tell(`Saved under ${dayName(date, today)}.`);
+      navigation.goBack();
+    },
+  });
+  const [remove] = useOneAtATime(async () => {
+    if (original && (await deleteCheckIn(original))) abandon();
+  });
+
+  return (
+    <Screen
+      title="Check-in"
+      action={
+        original && (
+          <Button label="Delete check-in" kind="danger" icon={Trash} iconOnly onPress={remove} />
+        )
+      }
+      footer={
+        inPlan ? <Button label="Save" busy={saving} onPress={submit} /> : <SubscriptionButton />
+      }
+    >
+      {!inPlan && <LapseNotice />}
+      <DayField control={form.control} />
+      <Card>
+        {RATINGS.map((rating) => (
+          <RatingField key={rating} control={form.control} rating={rating} />
+        ))}
+        <SleepField control={form.control} ownId={original?.id} />
+      </Card>
+      {ENTRY_LISTS.map((list) => (
+        <EntriesField key={list} form={form} list={list} suggestions={suggestions[list]} />
+      ))}
+      <Card>
+        <NotesField control={form.control} />
+      </Card>
+    </Screen>
+  );
+}

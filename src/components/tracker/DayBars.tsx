@@ -1,0 +1,77 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { BarChart, type barDataItem } from 'react-native-gifted-charts';
+
+import { Text } from '@/components/ui/Text';
+import { formatDate } from '@/services/tracker/dates';
+import { LONGEST_SLEEP, TOP_RATING } from '@/services/tracker/measures';
+import { WEEK, type Trend } from '@/services/tracker/summary';
+import { useTheme } from '@/theme';
+
+import { MEASURE_COLORS } from './measureColors';
+
+export const PLOT_HEIGHT = 130;
+const WIDEST_BAR = 32;
+
+/** One bar a day, and an empty place for a day that was not logged. */
+export function DayBars({ trend, width }: { trend: Trend; width: number }): ReactNode {
+  const { measure, series } = trend;
+  const { colors, text, fontScale } = useTheme();
+  const isSleep = measure === 'sleepHours';
+  const top = isSleep ? LONGEST_SLEEP : TOP_RATING;
+  const axisWidth = Math.round(24 * fontScale);
+  const plotWidth = width - axisWidth;
+  const dayWidth = plotWidth / series.length;
+  const barWidth = Math.min(WIDEST_BAR, dayWidth * 0.7);
+
+  // A night with no sleep keeps a sliver of a bar, which tells it from a gap.
+  const bars = series.map(({ value }): barDataItem =>
+    value === null ? { value: 0, frontColor: 'transparent' } : { value: Math.max(value, top / 50) },
+  );
+
+  const isWeek = series.length === WEEK;
+  const weekday = dayWidth < 30 * fontScale ? 'EEEEE' : 'EEE';
+  const labelled = series.filter(
+    (_, index) => isWeek || index === 0 || index === series.length - 1,
+  );
+
+  return (
+    <View aria-hidden style={styles.picture}>
+      <BarChart
+        data={bars}
+        width={plotWidth}
+        height={PLOT_HEIGHT}
+        maxValue={top}
+        noOfSections={isSleep ? 4 : TOP_RATING}
+        barWidth={barWidth}
+        spacing={dayWidth - barWidth}
+        initialSpacing={(dayWidth - barWidth) / 2}
+        endSpacing={0}
+        barBorderTopLeftRadius={barWidth / 4}
+        barBorderTopRightRadius={barWidth / 4}
+        frontColor={MEASURE_COLORS[measure].strong}
+        rulesColor={colors.line}
+        xAxisColor={colors.outline}
+        xAxisLabelsHeight={0}
+        yAxisThickness={0}
+        yAxisLabelWidth={axisWidth}
+        yAxisTextStyle={{ ...text('caption'), color: colors.quiet }}
+        disableScroll
+        disablePress
+      />
+      <View style={[styles.dates, { marginStart: axisWidth }]}>
+        {labelled.map(({ date }) => (
+          <Text key={date} size="caption" tone="quiet" centered style={isWeek && styles.weekday}>
+            {formatDate(date, isWeek ? weekday : 'd MMM')}
+          </Text>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  picture: { pointerEvents: 'none' },
+  dates: { flexDirection: 'row', justifyContent: 'space-between' },
+  weekday: { flex: 1 },
+});
