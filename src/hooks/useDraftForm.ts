@@ -12,6 +12,7 @@ import { useBurrow } from './useBurrow';
 import { useOneAtATime } from './useOneAtATime';
 import { useRouteTrail } from './useRouteTrail';
 import { useSave } from './useSave';
+import { useWasLeft } from './useWasLeft';
 
 interface Options<Values extends FieldValues> {
   schema: ZodType<Values, Values>;
@@ -45,13 +46,15 @@ export function useDraftForm<Values extends FieldValues>({
 }: Options<Values>): DraftForm<Values> {
   const { store, device } = useBurrow();
   const navigation = useNavigation();
-  const screen = useRoute().name;
+  const { name, params } = useRoute();
   const routeTrail = useRouteTrail();
+  const wasLeft = useWasLeft();
   const save = useSave();
   const closed = useRef(false);
   const [opening] = useState(() => {
     const { draft } = store.getState();
-    const resumed = draft?.routes.at(-1)?.name === screen;
+    const resumed =
+      !!draft && JSON.stringify(draft.routes.at(-1)) === JSON.stringify({ name, params });
     return { saved: defaults, resumed, values: { ...defaults, ...(resumed && draft.values) } };
   });
   // A resumed draft is there from the first render, so that no field mistakes it for typing.
@@ -61,10 +64,8 @@ export function useDraftForm<Values extends FieldValues>({
   });
 
   useEffect(() => {
-    if (!opening.resumed) return;
     // What counts as a change is still measured from what is saved.
-    form.reset(opening.saved, { keepValues: true });
-    form.reset(opening.values, { keepDefaultValues: true });
+    if (opening.resumed) form.reset(opening.saved, { keepValues: true });
   }, [form, opening]);
 
   useEffect(() => {
@@ -79,11 +80,10 @@ export function useDraftForm<Values extends FieldValues>({
     return () => {
       stopWatching();
       stopListening();
-      // Only the lock leaves a draft behind. A form that the parent left is done with.
-      const { unlocked, draft, dropDraft } = store.getState();
-      if (unlocked && draft?.routes.at(-1)?.name === screen) void dropDraft();
+      const { draft, dropDraft } = store.getState();
+      if (wasLeft() && draft?.routes.at(-1)?.name === name) void dropDraft();
     };
-  }, [form, navigation, routeTrail, screen, store]);
+  }, [form, navigation, routeTrail, name, store, wasLeft]);
 
   function close(): void {
     closed.current = true;

@@ -5,6 +5,7 @@ import { FOLDERS, isIn } from '@/services/records/folders';
 
 import { useBurrow } from './useBurrow';
 import { useRouteTrail } from './useRouteTrail';
+import { useWasLeft } from './useWasLeft';
 
 /** The part of a react-hook-form field that holds the path of a picture or a clip. */
 export interface PathField {
@@ -26,14 +27,15 @@ export interface MediaField {
 export function useMediaField(field: PathField): MediaField {
   const { device, store } = useBurrow();
   const routeTrail = useRouteTrail();
+  const wasLeft = useWasLeft();
   const latest = useRef(field);
-  const form = useRef<'open' | 'left' | 'locked away'>('open');
+  const form = useRef<'open' | 'left' | 'waiting'>('open');
 
   useLayoutEffect(() => void (latest.current = field));
   useLayoutEffect(() => {
     form.current = 'open';
-    return () => void (form.current = store.getState().unlocked ? 'left' : 'locked away');
-  }, [store]);
+    return () => void (form.current = wasLeft() ? 'left' : 'waiting');
+  }, [wasLeft]);
 
   // The parked draft follows each change of file, so it never names one that has been deleted.
   async function settle(before: unknown, after: string | null): Promise<void> {

@@ -1,5 +1,5 @@
-import { CommonActions, useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { CommonActions, useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, useRef } from 'react';
 
 import { useBurrow } from './useBurrow';
 
@@ -7,12 +7,15 @@ import { useBurrow } from './useBurrow';
 export function useResumeDraft(): void {
   const { store } = useBurrow();
   const navigation = useNavigation();
+  const looked = useRef(false);
 
-  useEffect(() => {
-    void store
-      .getState()
-      .findDraft()
-      .then((draft) => {
+  useFocusEffect(
+    useCallback(() => {
+      const { findDraft, dropDraft } = store.getState();
+      // No form took the draft, as when Premium has ended. It must not return at every unlock.
+      if (looked.current) return void dropDraft();
+      looked.current = true;
+      void findDraft().then((draft) => {
         if (!draft || !store.getState().unlocked) return;
         navigation.dispatch(({ routes: [home] }) =>
           CommonActions.reset({
@@ -21,5 +24,6 @@ export function useResumeDraft(): void {
           }),
         );
       });
-  }, [navigation, store]);
+    }, [navigation, store]),
+  );
 }

@@ -55,6 +55,7 @@ export function PictureField<Values extends FieldValues>({
 }: Props<Values>): ReactNode {
   const { field, formState } = useController({ control, name });
   const value: string | null = field.value;
+  const hadPicture = !!get(formState.defaultValues, name);
   const picker = usePhotoPicker({ name, value, onChange: field.onChange });
   const [browsing, setBrowsing] = useState(false);
 
@@ -69,8 +70,7 @@ export function PictureField<Values extends FieldValues>({
   const suggested = useRef<string | null | undefined>(sure);
   const follow = useEffectEvent((path: string | null) => {
     if (value !== suggested.current) suggested.current = undefined;
-    if (suggested.current === undefined || path === value) return;
-    if (get(formState.defaultValues, name)) return;
+    if (hadPicture || suggested.current === undefined || path === value) return;
     suggested.current = path;
     picker.replace(path);
   });
