@@ -3,8 +3,8 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 import { maxWidth, space } from '@/theme';
 
 /** The width of a parent screen's column of cards, known before the first layout. */
-export function usePageWidth(): number {
+export function usePageWidth(widest: number = maxWidth.page): number {
   const { width } = useSafeAreaFrame();
   const { left, right } = useSafeAreaInsets();
-  return Math.min(maxWidth.page, width - left - right) - 2 * space.md;
+  return Math.min(widest, width - left - right) - 2 * space.md;
 }

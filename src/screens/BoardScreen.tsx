@@ -3,7 +3,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import { useCallback, type ReactNode } from 'react';
 
-import { BoardAdvice } from '@/components/boards/BoardAdvice';
+import { BoardLimit, BoardTip } from '@/components/boards/BoardAdvice';
 import { BoardCanvas } from '@/components/boards/BoardCanvas';
 import { IfReadable } from '@/components/boards/BoardNotices';
 import { RowPager } from '@/components/boards/RowPager';
@@ -44,7 +44,7 @@ export default function BoardScreen({ navigation, route }: ScreenProps<'Board'>)
       action={
         <Button
           label="Board details"
-          kind="secondary"
+          kind="plain"
           icon={Pencil}
           iconOnly
           onPress={() => navigation.navigate('BoardDetails', { boardId })}
@@ -67,9 +67,9 @@ export default function BoardScreen({ navigation, route }: ScreenProps<'Board'>)
             openSlots={openSlots}
             landing={route.params}
             onOpen={open}
-          >
-            <BoardAdvice count={tiles.length} inPlan={inPlan} />
-          </BoardCanvas>
+            above={<BoardLimit count={tiles.length} inPlan={inPlan} />}
+            below={inPlan && <BoardTip count={tiles.length} />}
+          />
         )}
       </IfReadable>
     </Screen>

@@ -5,8 +5,8 @@ import { usePlan } from '@/hooks/usePlan';
 
 import { ReadOnlyNotice } from './BoardNotices';
 
-/** Says what can be done with a board's tiles, or why it cannot. */
-export function BoardAdvice({ count, inPlan }: { count: number; inPlan: boolean }): ReactNode {
+/** Says why a board, or a part of it, is read-only. */
+export function BoardLimit({ count, inPlan }: { count: number; inPlan: boolean }): ReactNode {
   const plan = usePlan();
   if (!inPlan) {
     return (
@@ -20,12 +20,17 @@ export function BoardAdvice({ count, inPlan }: { count: number; inPlan: boolean 
       />
     );
   }
+  return null;
+}
+
+export function BoardTip({ count }: { count: number }): ReactNode {
+  const plan = usePlan();
   const advice =
     count === 0
       ? 'No words here yet. Tap a gap to add the first.'
       : 'Tap a tile to change it. Hold and drag to move it.';
   return (
-    <Text size="small" tone="quiet">
+    <Text size="small" tone="quiet" centered>
       {plan.premium
         ? advice
         : `${advice} You have used ${count} of the demo’s ${plan.tiles} tiles.`}

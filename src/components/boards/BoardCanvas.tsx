@@ -7,21 +7,21 @@ import { Text } from '@/components/ui/Text';
 import { usePageWidth } from '@/hooks/usePageWidth';
 import type { EditorPage } from '@/services/boards/editorPages';
 import { placeOf } from '@/services/boards/slots';
-import { target } from '@/theme';
+import { space, target } from '@/theme';
 import type { Tile } from '@/types/talk';
 
 import { RING } from './SlotCell';
 import { SLOT_GAP, SlotGrid } from './SlotGrid';
 
 const TALLEST = 112;
-/** About how wide a slot is where the columns cannot all fit. */
-const SCROLLED_WIDTH = 64;
+/** About how wide a slot is on a board of many columns. */
+const CROWDED_WIDTH = 64;
 
 /** Half a slot shows at the edge of a board that is too wide, as a sign that it scrolls. */
 function slotWidth(room: number, columns: number): number {
   const across = (count: number): number => (room + SLOT_GAP) / count - SLOT_GAP;
   if (across(columns) >= target.parent) return across(columns);
-  return across(Math.floor(room / (SCROLLED_WIDTH + SLOT_GAP)) + 0.5);
+  return across(Math.floor(room / (CROWDED_WIDTH + SLOT_GAP)) + 0.5);
 }
 
 interface Props {
@@ -31,17 +31,19 @@ interface Props {
   /** Its tile is marked, and is scrolled to each time that this is a new object. */
   landing: { tileId?: string };
   onOpen(position: number, tile: Tile | undefined): void;
-  /** Shown above the grid. */
-  children: ReactNode;
+  above: ReactNode;
+  below: ReactNode;
 }
 
 /** Sizes and scrolls a page of slots. */
-export function BoardCanvas({ page, columns, landing, children, ...grid }: Props): ReactNode {
+export function BoardCanvas({ page, columns, landing, above, below, ...grid }: Props): ReactNode {
   const downward = useAnimatedRef<Animated.ScrollView>();
   const sideways = useRef<ScrollView>(null);
   const [gridTop, setGridTop] = useState<number>();
 
-  const room = usePageWidth();
+  // On a tablet, a board of many columns spreads beyond the usual column of cards.
+  const wanted = Math.max(usePageWidth(), columns * (CROWDED_WIDTH + SLOT_GAP));
+  const room = Math.min(usePageWidth(Infinity), wanted);
   const width = slotWidth(room, columns);
   const height = Math.round(Math.min(TALLEST, width * 1.1));
   const whole = {
@@ -62,8 +64,12 @@ export function BoardCanvas({ page, columns, landing, children, ...grid }: Props
   useEffect(() => showMarked(), [landing, gridTop]);
 
   return (
-    <Animated.ScrollView ref={downward} tabIndex={0} contentContainerStyle={pageContent}>
-      {children}
+    <Animated.ScrollView
+      ref={downward}
+      tabIndex={0}
+      contentContainerStyle={[pageContent, { maxWidth: room + 2 * space.md }]}
+    >
+      {above}
       {isWide && (
         <Text size="small" tone="quiet">
           {`Scroll sideways to see all ${columns} columns.`}
@@ -89,6 +95,7 @@ export function BoardCanvas({ page, columns, landing, children, ...grid }: Props
           />
         </View>
       </ScrollView>
+      {below}
     </Animated.ScrollView>
   );
 }

@@ -55,12 +55,11 @@ export function BoardLine({
     );
   }
 
-  const shape = `${board.columns} by ${board.rows}${board.inTabs ? '' : ', no tab'}`;
   return (
     <View style={kind === 'member' && styles.inSet}>
       <Row
         label={board.name}
-        detail={readOnly ? 'Read-only' : shape}
+        detail={readOnly ? 'Read-only' : board.inTabs ? undefined : 'No tab'}
         leading={picture}
         trailing={readOnly && <Lock color={colors.quiet} size={20} />}
         onPress={() => navigation.navigate('Board', { boardId: board.id })}

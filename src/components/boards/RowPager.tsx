@@ -14,7 +14,7 @@ interface Props extends EditorPage {
 
 export function RowPager({ page, pages, firstRow, rows, allRows, onTurn }: Props): ReactNode {
   if (pages === 1) return null;
-  const shown = rows === 1 ? `Row ${allRows}` : `Rows ${firstRow + 1} to ${firstRow + rows}`;
+  const shown = rows === 1 ? `Row ${allRows}` : `Rows ${firstRow + 1}–${firstRow + rows}`;
   return (
     <View style={styles.pager}>
       <Button

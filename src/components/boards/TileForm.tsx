@@ -4,8 +4,10 @@ import { ColorField } from '@/components/media/ColorField';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Screen } from '@/components/ui/Screen';
+import { useBurrowState } from '@/hooks/useBurrow';
 import { useDraftForm } from '@/hooks/useDraftForm';
 import { usePlan } from '@/hooks/usePlan';
+import { useBoards } from '@/hooks/useRecord';
 import { changeTile, createTile, tileForm, tileValues } from '@/services/boards/tileForm';
 import type { Tile } from '@/types/talk';
 
@@ -21,11 +23,17 @@ interface Props {
 
 export function TileForm({ tile, isNew, onSaved }: Props): ReactNode {
   const plan = usePlan();
+  const boards = useBoards();
+  const tell = useBurrowState((state) => state.tell);
   const { form, submit, saving, abandon } = useDraftForm({
     schema: tileForm(tile),
     defaults: tileValues(tile),
     edit: (values) => (isNew ? createTile : changeTile)(tile, values, plan),
-    onSaved,
+    onSaved({ boardId, label }) {
+      const home = boardId !== tile.boardId && boards.find(({ id }) => id === boardId);
+      if (home) tell(`“${label}” is now on “${home.name}”.`);
+      onSaved();
+    },
   });
 
   return (

@@ -74,7 +74,7 @@ export function Screen({
 const page = { width: '100%', maxWidth: maxWidth.page, alignSelf: 'center' } as const;
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
+  fill: { flex: 1, minWidth: 0 },
   header: {
     ...page,
     minHeight: target.parent + space.md,
