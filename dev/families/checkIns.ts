@@ -2,7 +2,6 @@ import { isWeekend } from 'date-fns/isWeekend';
 
 import { localDate, monthOf } from '@/services/calendar';
 import type { Edit } from '@/services/records/transaction';
-import { ticksRecord } from '@/services/routine/records';
 import { datesEnding, daysBefore } from '@/services/tracker/dates';
 import { checkInsRecord } from '@/services/tracker/records';
 import type { CheckIn } from '@/types/tracker';
@@ -34,8 +33,8 @@ function dice(): () => number {
 
 const rating = (level: number): number => Math.min(5, Math.max(1, Math.round(level)));
 
-/** Sleep, time outdoors and a finished routine go with better days, and school with tenser ones. */
-function liveDay(date: string, shareOfSteps: number, roll: () => number): CheckIn[] {
+/** Sleep and time outdoors go with better days, and school with tenser ones. */
+function liveDay(date: string, roll: () => number): CheckIn[] {
   // Squared, so that the first of a list is a clear favourite.
   const pick = (from: string[]): string[] =>
     from.slice(Math.floor(roll() ** 2 * from.length)).slice(0, 1);
@@ -54,7 +53,7 @@ function liveDay(date: string, shareOfSteps: number, roll: () => number): CheckI
   const school = !isWeekend(`${date}T12:00`);
   const had = { school, outdoors: roll() < 0.35, therapy: roll() < 0.15, visitors: roll() < 0.1 };
   const sleepHours = 6.5 + Math.floor(roll() * 9) / 2;
-  const ease = (sleepHours - 8.5) * 0.35 + (shareOfSteps - 0.6) * 1.5;
+  const ease = (sleepHours - 8.5) * 0.35;
   const mood = rating(3.1 + ease + (had.outdoors ? 0.9 : 0) + wobble());
   const stress = rating(2 - ease + (school ? 0.9 : 0) + (had.visitors ? 0.8 : 0) + wobble());
 
@@ -81,21 +80,16 @@ function liveDay(date: string, shareOfSteps: number, roll: () => number): CheckI
   return [{ ...evening, ...morning }, evening];
 }
 
-/** Up to yesterday, which leaves today's check-in to be made. It follows the ticks already grown. */
+/** Up to yesterday, which leaves today's check-in to be made. */
 export function growCheckIns(family: LivedIn): Edit {
   return async (transaction) => {
     const roll = dice();
     // Newest first, so that both families have the same recent gaps.
     const dates = datesEnding(daysBefore(localDate(), 1), DAYS_LIVED[family]).reverse();
     for (const month of new Set(dates.map(monthOf))) {
-      const ticks = await transaction.read(ticksRecord(month));
-      const days = dates
-        .filter((date) => date.startsWith(month))
-        .map((date) => ({ date, steps: ticks.filter((tick) => tick.date === date).length }));
-      const mostSteps = Math.max(1, ...days.map(({ steps }) => steps));
-      const checkIns = days.flatMap(({ date, steps }) =>
-        roll() > 0.83 ? [] : liveDay(date, steps / mostSteps, roll),
-      );
+      const checkIns = dates
+        .filter((date) => monthOf(date) === month)
+        .flatMap((date) => (roll() > 0.83 ? [] : liveDay(date, roll)));
       if (checkIns.length > 0) await transaction.write(checkInsRecord(month), checkIns);
     }
   };

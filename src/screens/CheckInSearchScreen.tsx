@@ -9,7 +9,7 @@ import { Field, Labelled } from '@/components/ui/Field';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useCheckIns } from '@/hooks/useCheckIns';
-import { counted } from '@/services/tracker/measures';
+import { counted } from '@/services/text';
 import { findCheckIns, tagsOf } from '@/services/tracker/search';
 
 export default function CheckInSearchScreen(): ReactNode {

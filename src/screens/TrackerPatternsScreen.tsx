@@ -11,7 +11,7 @@ import { LeftOutNotice } from '@/components/tracker/TrackerNotices';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { usePatterns } from '@/hooks/usePatterns';
-import { counted } from '@/services/tracker/measures';
+import { counted } from '@/services/text';
 
 export default function TrackerPatternsScreen(): ReactNode {
   const [length, setLength] = useState(90);

@@ -52,7 +52,7 @@ export default function TrackerScreen(): ReactNode {
         hasAny && (
           <Button
             label="Search and filter"
-            kind="secondary"
+            kind="plain"
             icon={Search}
             iconOnly
             onPress={() => navigate('CheckInSearch')}

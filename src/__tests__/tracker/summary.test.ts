@@ -114,6 +114,6 @@ test('days and times are named as a parent would say them', () => {
   );
   expect(names).toEqual(['Today', 'Yesterday', 'Friday 1 January', 'Thursday 31 December 2026']);
   const evening = checkIn('2027-01-03T19:05');
-  expect([timeOf(evening, true), timeOf(evening, false)]).toEqual(['19:05', '7:05 pm']);
+  expect([timeOf(evening, true), timeOf(evening, false)]).toEqual(['19:05', '7:05\u00A0pm']);
   expect(timeOf({ ...evening, date: '2027-01-01' }, true)).toBe('Added on another day');
 });

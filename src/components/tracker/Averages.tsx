@@ -1,11 +1,13 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { averageText, counted, MEASURE_NAMES, toTenth } from '@/services/tracker/measures';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
+import { counted } from '@/services/text';
+import { averageText, MEASURE_NAMES, toTenth } from '@/services/tracker/measures';
 import { periodBefore, trendInWords, type Summary, type Trend } from '@/services/tracker/summary';
 import { radius, space, useTheme } from '@/theme';
 
@@ -63,8 +65,7 @@ export function Averages({
   children?: ReactNode;
 }): ReactNode {
   const { length, daysLogged, trends } = summary;
-  const window = useWindowDimensions();
-  const paired = window.width < ROOM_FOR_FOUR * useTheme().fontScale * window.fontScale;
+  const paired = useIsNarrow(ROOM_FOR_FOUR);
   return (
     <Card style={styles.card}>
       <View style={styles.heading}>

@@ -51,7 +51,7 @@ export function CheckInForm({ original, defaults, suggestions }: CheckInStart): 
       title="Check-in"
       action={
         original && (
-          <Button label="Delete check-in" kind="danger" icon={Trash} iconOnly onPress={remove} />
+          <Button label="Delete check-in" kind="plain" icon={Trash} iconOnly onPress={remove} />
         )
       }
       footer={

@@ -5,13 +5,8 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Section } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import {
-  averageText,
-  counted,
-  MEASURE_NAMES,
-  TOP_RATING,
-  valueInWords,
-} from '@/services/tracker/measures';
+import { counted } from '@/services/text';
+import { averageText, MEASURE_NAMES, TOP_RATING, valueInWords } from '@/services/tracker/measures';
 import { LEAST_DAYS, type Comparison, type Contrast } from '@/services/tracker/patterns';
 import { makeStyles, space } from '@/theme';
 

@@ -23,6 +23,7 @@ export function DayBars({ trend, width }: { trend: Trend; width: number }): Reac
   const plotWidth = width - axisWidth;
   const dayWidth = plotWidth / series.length;
   const barWidth = Math.min(WIDEST_BAR, dayWidth * 0.7);
+  const gap = (plotWidth - barWidth * series.length) / (series.length - 1);
 
   // A night with no sleep keeps a sliver of a bar, which tells it from a gap.
   const bars = series.map(({ value }): barDataItem =>
@@ -30,6 +31,8 @@ export function DayBars({ trend, width }: { trend: Trend; width: number }): Reac
   );
 
   const isWeek = series.length === WEEK;
+  // A weekday is centred under its bar, so its label takes half a gap on each side.
+  const overhang = isWeek ? gap / 2 : 0;
   const weekday = dayWidth < 30 * fontScale ? 'EEEEE' : 'EEE';
   const labelled = series.filter(
     (_, index) => isWeek || index === 0 || index === series.length - 1,
@@ -44,13 +47,14 @@ export function DayBars({ trend, width }: { trend: Trend; width: number }): Reac
         maxValue={top}
         noOfSections={isSleep ? 4 : TOP_RATING}
         barWidth={barWidth}
-        spacing={dayWidth - barWidth}
-        initialSpacing={(dayWidth - barWidth) / 2}
+        spacing={gap}
+        initialSpacing={0}
         endSpacing={0}
         barBorderTopLeftRadius={barWidth / 4}
         barBorderTopRightRadius={barWidth / 4}
         frontColor={MEASURE_COLORS[measure].strong}
-        rulesColor={colors.line}
+        rulesType="solid"
+        rulesColor={colors.tint}
         xAxisColor={colors.outline}
         xAxisLabelsHeight={0}
         yAxisThickness={0}
@@ -59,7 +63,7 @@ export function DayBars({ trend, width }: { trend: Trend; width: number }): Reac
         disableScroll
         disablePress
       />
-      <View style={[styles.dates, { marginStart: axisWidth }]}>
+      <View style={[styles.dates, { marginStart: axisWidth - overhang, marginEnd: -overhang }]}>
         {labelled.map(({ date }) => (
           <Text key={date} size="caption" tone="quiet" centered style={isWeek && styles.weekday}>
             {formatDate(date, isWeek ? weekday : 'd MMM')}

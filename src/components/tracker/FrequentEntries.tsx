@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 
 import { Section } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
+import { counted } from '@/services/text';
 import type { Tally } from '@/services/tracker/entries';
-import { counted } from '@/services/tracker/measures';
 import { useTheme } from '@/theme';
 
 import { AmountBar } from './AmountBar';

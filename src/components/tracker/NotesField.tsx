@@ -2,9 +2,8 @@ import type { ReactNode } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 
 import { FormField } from '@/components/ui/Field';
-import { characters } from '@/services/text';
+import { characters, counted } from '@/services/text';
 import { LONGEST_NOTES, type CheckInValues } from '@/services/tracker/form';
-import { counted } from '@/services/tracker/measures';
 
 const COUNTS_DOWN_FROM = 200;
 

@@ -5,9 +5,10 @@ import { useWindowDimensions } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { useRecord } from '@/hooks/useRecord';
 import { monthOf } from '@/services/calendar';
+import { counted } from '@/services/text';
 import { sleepOn } from '@/services/tracker/days';
 import { SLEEP_OF_THE_DAY, type CheckInValues } from '@/services/tracker/form';
-import { counted, LONGEST_SLEEP } from '@/services/tracker/measures';
+import { LONGEST_SLEEP } from '@/services/tracker/measures';
 import { checkInsRecord } from '@/services/tracker/records';
 
 import { Scale, ScaleStep } from './Scale';

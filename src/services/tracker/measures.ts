@@ -1,3 +1,4 @@
+import { counted } from '@/services/text';
 import type { Measure, Rating } from '@/types/tracker';
 
 export const TOP_RATING = 5;
@@ -27,11 +28,6 @@ export function toTenth(value: number): number {
 
 export function averageText(value: number): string {
   return toTenth(value).toFixed(1);
-}
-
-/** Such as "1 day" or "3 days". */
-export function counted(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? '' : 's'}`;
 }
 
 /** Such as "3.5 out of 5" or "8 hours". */

@@ -1,9 +1,10 @@
+import { counted } from '@/services/text';
 import type { StepCompletion } from '@/types/routine';
 import type { EntryList, LoggedDay } from '@/types/tracker';
 
 import { averageOf } from './days';
 import { distinct, entryKey, tally, type Tally } from './entries';
-import { counted, toTenth } from './measures';
+import { toTenth } from './measures';
 
 /** With fewer days on either side, a comparison would be chance. */
 export const LEAST_DAYS = 3;

@@ -1,8 +1,9 @@
+import { counted } from '@/services/text';
 import type { CheckIn, Measure } from '@/types/tracker';
 
 import { datesEnding, daysBefore, formatDate } from './dates';
 import { averageOf, daysOf, daysWithin } from './days';
-import { counted, MEASURE_NAMES, MEASURES, toTenth, valueInWords } from './measures';
+import { MEASURE_NAMES, MEASURES, toTenth, valueInWords } from './measures';
 
 export const WEEK = 7;
 
