@@ -1,14 +1,12 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 
 import { currentPlace } from '@/services/routine/day';
+import { DOUBLE_TAP_MS, SETTLE_MS } from '@/services/routine/taps';
 import { tickStep, untickStep } from '@/services/routine/ticks';
 
 import { useBurrow } from './useBurrow';
 import type { RoutineDay } from './useRoutineDay';
 import { useSave } from './useSave';
-
-/** The cards hold still this long after a tap, so that a second tap cannot tick the next step. */
-export const SETTLE_MS = 900;
 
 export interface Ticking {
   doneIds: ReadonlySet<string>;
@@ -24,6 +22,7 @@ export function useTicking({ date, steps, tickedIds }: RoutineDay): Ticking {
   const save = useSave();
   const [saving, setSaving] = useState<string[]>([]);
   const [settling, setSettling] = useState<string[]>([]);
+  const undoneAt = useRef(0);
 
   useEffect(() => {
     if (settling.length === 0) return;
@@ -35,6 +34,7 @@ export function useTicking({ date, steps, tickedIds }: RoutineDay): Ticking {
     (stepId: string, isDone: boolean) => {
       // A new array restarts the wait, so a run of taps stays on one step however long it is.
       if (isDone) return setSettling((ids) => (ids.length > 0 ? [...ids] : ids));
+      undoneAt.current = 0;
       voice.chime();
       device.system.tapHaptic();
       const { timer, stopTimer } = store.getState();
@@ -58,7 +58,9 @@ export function useTicking({ date, steps, tickedIds }: RoutineDay): Ticking {
     tick,
     undo() {
       const latest = done.at(-1);
-      if (latest) void save(untickStep(latest, date));
+      const isRepeat = Math.abs(Date.now() - undoneAt.current) < DOUBLE_TAP_MS;
+      undoneAt.current = Date.now();
+      if (latest && !isRepeat) void save(untickStep(latest, date));
     },
   };
 }

@@ -11,9 +11,11 @@ import { useRecord } from '@/hooks/useRecord';
 import { routineRecord } from '@/services/routine/records';
 import { stepsInWords } from '@/services/routine/wording';
 import type { ScreenProps } from '@/types/routes';
+import type { RoutineStep } from '@/types/routine';
 
 export default function CategoriesScreen({ navigation }: ScreenProps<'Categories'>): ReactNode {
   const { categories, steps } = useRecord(routineRecord) ?? routineRecord.empty;
+  const stepsIn = (id: string): RoutineStep[] => steps.filter((step) => step.categoryId === id);
   return (
     <Screen
       title="Categories"
@@ -36,8 +38,8 @@ export default function CategoriesScreen({ navigation }: ScreenProps<'Categories
             <Row
               key={id}
               label={name}
-              detail={stepsInWords(steps.filter((step) => step.categoryId === id).length)}
-              leading={<StepBadge color={color} size={36} />}
+              detail={stepsInWords(stepsIn(id).length)}
+              leading={<StepBadge color={color} imagePath={stepsIn(id)[0]?.imagePath} />}
               onPress={() => navigation.navigate('CategoryEditor', { categoryId: id })}
             />
           ))}

@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ReorderList } from '@/components/ui/ReorderList';
 import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
 import { usePlan } from '@/hooks/usePlan';
 import { useRoutineDay } from '@/hooks/useRoutineDay';
 import { useSave } from '@/hooks/useSave';
@@ -15,6 +16,10 @@ import { hasRoom, stepsInPlan } from '@/services/billing/plan';
 import { stepsOfWeekday, weekdayOf } from '@/services/routine/day';
 import { moveStep } from '@/services/routine/steps';
 import type { ScreenProps } from '@/types/routes';
+
+const ABOUT_MOVING =
+  'Hold the dots to drag a step, or tap them to move it. Under Today you can skip a step or clear the ticks.';
+const ABOUT_SKIPPING = 'A skipped step comes back on its next day. Ticks start afresh at midnight.';
 
 export default function RoutineEditorScreen({
   navigation,
@@ -78,6 +83,13 @@ export default function RoutineEditorScreen({
             />
           )}
           header={<EditorHeader day={day} showing={showing} onShow={show} />}
+          footer={
+            listed.length > 0 ? (
+              <Text size="small" tone="quiet">
+                {showing === 'today' ? ABOUT_SKIPPING : ABOUT_MOVING}
+              </Text>
+            ) : null
+          }
           empty={
             <EmptyState
               title={showing === 'all' ? 'No steps yet' : 'No steps on this day'}

@@ -12,9 +12,7 @@ export function CalmEnd({ onAgain, onLeave }: { onAgain(): void; onLeave(): void
   const { figure } = useStage();
   return (
     <CalmStage
-      figure={
-        <Picture path={libraryPath('mascot-resting')} label="A rabbit resting" size={figure} />
-      }
+      figure={<Picture path={libraryPath('all-done')} size={figure} />}
       caption={<Caption>All done</Caption>}
     >
       <KidButton label="Again" icon={RotateCw} grow onPress={onAgain} />

@@ -29,7 +29,9 @@ export function MinuteChoices({ choices, onChoose }: Props): ReactNode {
       (room.width + gutter) / columns,
       (room.height - button + gutter) / Math.ceil(choices.length / columns),
     ) - gutter;
-  const side = Math.floor(Math.max(...choices.map((_, index) => sideWith(index + 1))));
+  const sides = choices.map((_, index) => Math.floor(sideWith(index + 1)));
+  const side = Math.max(...sides);
+  const width = (sides.indexOf(side) + 1) * (side + gutter);
   const ring = Math.floor(side * 0.8);
   const { circle, length } = ringOf(ring);
   const longest = Math.max(...choices);
@@ -37,7 +39,7 @@ export function MinuteChoices({ choices, onChoose }: Props): ReactNode {
   return (
     <View style={styles.middle}>
       <Caption>{choices.length > 1 ? 'How many minutes?' : 'Tap to start'}</Caption>
-      <View style={[styles.choices, { gap: gutter }]}>
+      <View style={[styles.choices, { gap: gutter, width }]}>
         {choices.map((minutes) => (
           <KidPress
             key={minutes}
@@ -68,7 +70,7 @@ export function MinuteChoices({ choices, onChoose }: Props): ReactNode {
 
 const useStyles = makeStyles(({ colors, edge }) => ({
   middle: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: space.sm },
-  choices: { width: '100%', flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+  choices: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
   choice: {
     alignItems: 'center',
     justifyContent: 'center',

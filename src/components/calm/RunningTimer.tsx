@@ -11,13 +11,11 @@ import {
   timeSpent,
   type Countdown,
 } from '@/services/calm/countdown';
+import { DOUBLE_TAP_MS } from '@/services/routine/taps';
 
 import { CalmStage, Caption, useStage } from './CalmStage';
 import { CountdownRing } from './CountdownRing';
 import { RunButtons } from './RunButtons';
-
-/** The buttons appear under the finger that began the timer, and its second tap is not for them. */
-const DOUBLE_TAP_MS = 400;
 
 function TimeLeft({ countdown }: { countdown: Countdown }): ReactNode {
   const face = clockFace(countdown.totalMs / SECOND_MS - useBeats(countdown, SECOND_MS));
@@ -37,6 +35,7 @@ export function RunningTimer({
 }): ReactNode {
   const { pauseTimer, resumeTimer, stopTimer } = useBurrow().store.getState();
   const { figure } = useStage();
+  // The buttons appear under the finger that began the timer, and its second tap is not for them.
   const onceBegun = (act: () => void) => (): void => {
     if (timeSpent(countdown, Date.now()) >= DOUBLE_TAP_MS) act();
   };

@@ -28,7 +28,7 @@ export function CategoryField({ control, categories }: Props): ReactNode {
         options={[
           { value: null, label: 'None', name: 'No category' },
           ...categories.map(({ id, name }) => ({ value: id, label: name })),
-          { value: NEW_CATEGORY, label: 'New category' },
+          { value: NEW_CATEGORY, label: 'New', name: 'New category' },
         ]}
         value={value}
         onChange={choose}

@@ -15,14 +15,10 @@ import { useSave } from '@/hooks/useSave';
 import { weekdayOf } from '@/services/routine/day';
 import { clearTicks } from '@/services/routine/ticks';
 import { WEEK } from '@/services/routine/weekdays';
+import { space } from '@/theme';
 
 /** Which steps the editor lists. A number is a weekday. */
 export type Showing = 'all' | 'today' | number;
-
-const HINTS = new Map<Showing, string>([
-  ['all', 'Hold a handle to drag a step, or tap it to move it.'],
-  ['today', 'A skipped step comes back on its next day.'],
-]);
 
 interface Props {
   day: RoutineDay;
@@ -73,7 +69,7 @@ export function EditorHeader({ day, showing, onShow }: Props): ReactNode {
       {count > 0 && (
         <Choice<Showing>
           label="Show"
-          hint={HINTS.get(showing)}
+
           options={[
             { value: 'all', label: 'All steps' },
             { value: 'today', label: 'Today' },
@@ -86,12 +82,12 @@ export function EditorHeader({ day, showing, onShow }: Props): ReactNode {
       {showing === weekday && (
         <Choice label="Day" options={WEEK} value={weekday} onChange={onShow} />
       )}
-      {showing === 'today' && (
+      {showing === 'today' && day.tickedIds.length > 0 && (
         <Button
           label="Clear today’s ticks"
           kind="secondary"
           icon={Eraser}
-          disabled={day.tickedIds.length === 0}
+
           onPress={clear}
         />
       )}
@@ -99,4 +95,4 @@ export function EditorHeader({ day, showing, onShow }: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ grow: { flexGrow: 1 } });
+const styles = StyleSheet.create({ grow: { flexGrow: 1, paddingHorizontal: space.xs } });

@@ -24,9 +24,12 @@ export function ReadyRoutineCard({
   const size = Math.min(72, Math.floor((usePageWidth() - space.xl) / 5 - space.sm));
   return (
     <Card style={{ gap: space.sm }}>
-      <Text role="heading" aria-level={2} size="large" bold>
-        {title}
-      </Text>
+      <Wrap style={{ alignItems: 'center', justifyContent: 'space-between' }}>
+        <Text role="heading" aria-level={2} size="large" bold>
+          {title}
+        </Text>
+        <Chip label="Add" name={`Add ${title}`} icon={Plus} selected onPress={onAdd} />
+      </Wrap>
       <Wrap>
         {steps.map(({ label, imagePath }) => (
           <StepBadge key={label} color={category.color} imagePath={imagePath} size={size} />
@@ -35,16 +38,13 @@ export function ReadyRoutineCard({
       <Text size="small" tone="quiet">
         {steps.map(({ label }) => label).join(', ')}
       </Text>
-      <Wrap>
-        <Chip label="Add" name={`Add ${title}`} icon={Plus} selected onPress={onAdd} />
-        {onReplaceSample && (
-          <Chip
-            label="Replace the sample"
-            name={`Replace the sample with ${title}`}
-            onPress={onReplaceSample}
-          />
-        )}
-      </Wrap>
+      {onReplaceSample && (
+        <Chip
+          label="Replace the sample"
+          name={`Replace the sample with ${title}`}
+          onPress={onReplaceSample}
+        />
+      )}
     </Card>
   );
 }

@@ -1,3 +1,4 @@
+import Letters from 'lucide-react-native/icons/case-sensitive';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -17,7 +18,11 @@ export function StepBadge({ color, imagePath, size = 48 }: Props): ReactNode {
   const { colors, highContrast } = useTheme();
   return (
     <View style={tileBox(color ?? colors.card, { width: size, height: size }, highContrast)}>
-      {imagePath && <Picture path={imagePath} size={size * 0.82} />}
+      {imagePath ? (
+        <Picture path={imagePath} size={size * 0.82} />
+      ) : (
+        <Letters color={colors.quiet} size={size / 2} />
+      )}
     </View>
   );
 }

@@ -26,17 +26,21 @@ export function StepFace({ step, detail, done, ...size }: Props): ReactNode {
   const { colors, fontScale } = useTheme();
   const width = size.width - 2 * space.xs;
   const height = size.height - 2 * space.xs;
-  const stacked = height > width * 0.55;
+  const stacked = height > width * 0.62;
   const shorter = Math.min(width, height);
 
   const check = between(28, Math.min(shorter / (stacked ? 5 : 2), width / 7), 64);
-  const detailSize = between(12, 14 * fontScale, Math.min(height / 4.5, width / 12));
+  const detailSize = between(
+    12,
+    Math.max(14, shorter / 20) * fontScale,
+    Math.min(height / 4.5, width / 12),
+  );
   const detailHeight = detail ? Math.ceil(detailSize * 1.3) : 0;
   const labelHeight =
-    stacked && step.imagePath ? between(32, height / 4.5, 96) : height - detailHeight;
+    stacked && step.imagePath ? between(32, shorter / 4.2, 96) : height - detailHeight;
   const picture = Math.floor(
     stacked
-      ? Math.min(width * 0.8, height - labelHeight - detailHeight - space.sm)
+      ? Math.min(width - check * 1.6, height - labelHeight - detailHeight - space.sm)
       : Math.min(height, width * (height > 100 ? 0.42 : 0.28)),
   );
   const words = stacked ? width : width - check - space.md - (step.imagePath ? picture : 0);
@@ -49,7 +53,7 @@ export function StepFace({ step, detail, done, ...size }: Props): ReactNode {
           align={stacked ? 'center' : 'left'}
           width={words}
           height={labelHeight}
-          size={between(18, shorter / (stacked ? 8 : 4.5), 48)}
+          size={between(18, shorter / (stacked && step.imagePath ? 8 : 4.5), 48)}
         >
           {step.label}
         </FittedLabel>
@@ -93,5 +97,5 @@ const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.card,
   },
   checked: { borderColor: colors.done, backgroundColor: colors.done },
-  corner: { position: 'absolute', top: space.sm, right: space.sm },
+  corner: { position: 'absolute', top: space.xs, right: space.xs },
 }));

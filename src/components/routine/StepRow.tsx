@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Chip, Wrap } from '@/components/ui/Chip';
 import { Row } from '@/components/ui/Row';
+import { usePageWidth } from '@/hooks/usePageWidth';
 import { usePlan } from '@/hooks/usePlan';
 import type { RoutineDay } from '@/hooks/useRoutineDay';
 import { useSave } from '@/hooks/useSave';
@@ -14,6 +15,12 @@ import { space, useTheme } from '@/theme';
 import type { RoutineStep } from '@/types/routine';
 
 import { StepBadge } from './StepBadge';
+
+/** Skip drops to a line of its own before it would squeeze the words narrower than this. */
+const LEAST_WORDS = 110;
+const BADGE_ROOM = 90;
+/** With large text on a narrower page, the picture would make a long word break. */
+const NARROWEST_WITH_BADGE = 220;
 
 interface Props {
   step: RoutineStep;
@@ -26,6 +33,7 @@ interface Props {
 export const StepRow = memo(function StepRow({ step, day, readOnly, forToday }: Props): ReactNode {
   const navigation = useNavigation();
   const { colors, fontScale } = useTheme();
+  const hasRoomForBadge = usePageWidth() / fontScale >= NARROWEST_WITH_BADGE;
   const plan = usePlan();
   const save = useSave();
   const { categories } = day.routine;
@@ -34,7 +42,7 @@ export const StepRow = memo(function StepRow({ step, day, readOnly, forToday }: 
 
   return (
     <Wrap style={styles.line}>
-      <View style={[styles.row, { flexBasis: 220 * fontScale }]}>
+      <View style={[styles.row, { flexBasis: BADGE_ROOM + LEAST_WORDS * fontScale }]}>
         <Row
           label={step.label}
           detail={dotted(
@@ -45,10 +53,12 @@ export const StepRow = memo(function StepRow({ step, day, readOnly, forToday }: 
             readOnly && 'Read-only',
           )}
           leading={
-            <StepBadge
-              color={categories.find(({ id }) => id === step.categoryId)?.color}
-              imagePath={step.imagePath}
-            />
+            hasRoomForBadge && (
+              <StepBadge
+                color={categories.find(({ id }) => id === step.categoryId)?.color}
+                imagePath={step.imagePath}
+              />
+            )
           }
           trailing={readOnly ? <Lock color={colors.quiet} size={20} /> : null}
           onPress={() => navigation.navigate('StepEditor', { stepId: step.id })}

@@ -58,7 +58,9 @@ export function TimerButton({ step, side, minutes }: Props & { minutes: number }
       style={styles.tool}
     >
       {underWay ? (
-        <CountdownRing countdown={countdown} size={side * 0.6} />
+        <CountdownRing countdown={countdown} size={side * 0.7}>
+          <Timer color={colors.primary} size={side * 0.35} />
+        </CountdownRing>
       ) : (
         <Timer color={colors.primary} size={side / 2} />
       )}

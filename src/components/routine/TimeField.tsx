@@ -1,6 +1,6 @@
 import { lightFormat } from 'date-fns/lightFormat';
 import Clock from 'lucide-react-native/icons/clock';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 
 import { Button } from '@/components/ui/Button';
@@ -18,11 +18,18 @@ export function TimeField({ control }: { control: Control<StepValues> }): ReactN
   const { MomentPicker, system } = useBurrow().device;
   const { value, onChange } = useController({ control, name: 'time' }).field;
   const [picking, setPicking] = useState(false);
+  const isGuess = useRef(false);
 
   function toggle(): void {
     // Wheels report only a change, so the time that they open on must already be the value.
     if (!value) onChange(FIRST_GUESS);
+    isGuess.current = !value;
     setPicking(!picking);
+  }
+
+  function choose(moment: Date): void {
+    isGuess.current = false;
+    onChange(lightFormat(moment, 'HH:mm'));
   }
 
   function remove(): void {
@@ -31,7 +38,7 @@ export function TimeField({ control }: { control: Control<StepValues> }): ReactN
   }
 
   return (
-    <Labelled label="Time" hint="Optional. It is only shown, and a step is never late.">
+    <Labelled label="Time" hint="Optional. A step is never marked as late.">
       <Wrap>
         <Button
           label={value ? `At ${timeInWords(value, system.uses24HourClock())}` : 'Add a time'}
@@ -46,8 +53,8 @@ export function TimeField({ control }: { control: Control<StepValues> }): ReactN
           mode="time"
           label="Time"
           value={new Date(`${PLAIN_DAY}T${value ?? FIRST_GUESS}:00`)}
-          onChange={(moment) => onChange(lightFormat(moment, 'HH:mm'))}
-          onClose={() => setPicking(false)}
+          onChange={choose}
+          onClose={() => (isGuess.current ? remove() : setPicking(false))}
         />
       )}
     </Labelled>
