@@ -46,7 +46,8 @@ async function breathe(phases) {
 describe('the timer', () => {
   test('it runs two taps after Calm Down opens, keeps the screen awake and ends softly', async () => {
     const phone = await startTimer();
-    await wait(59_000);
+    jest.setSystemTime(Date.now() + 58_000);
+    await wait(1000);
     expect([timeLeft(), phone.world.keptAwake, phone.heard()]).toEqual(['0:01 left', 1, []]);
     await wait(1000);
     expect([phone.world.keptAwake, phone.heard()]).toEqual([0, ['chime']]);

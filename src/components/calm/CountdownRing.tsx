@@ -11,7 +11,7 @@ import { Ring, ringOf } from './Ring';
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
 /** The ring is redrawn each time that its end has moved this far. */
-const GRAIN = 0.5;
+const GRAIN = 1;
 
 interface Props {
   countdown: Countdown;
