@@ -35,8 +35,8 @@ const EXCEPTIONS: [WordClass, ids: string][] = [
   [
     'things',
     `break breakfast shoes coat bag bath shower pyjamas story bed toilet soap towel toothbrush
-     toilet-paper shampoo haircut headphones headscarf turban beard calendar alarm-clock clock timer
-     sand-timer stopwatch`,
+     toilet-paper shampoo lotion haircut headphones headscarf turban beard calendar alarm-clock clock
+     timer sand-timer stopwatch`,
   ],
   [
     'social',
