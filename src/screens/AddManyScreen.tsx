@@ -23,9 +23,9 @@ export default function AddManyScreen({ route }: ScreenProps<'AddMany'>): ReactN
             control={form.control}
             name="text"
             label="Words"
-            hint="Type or paste a list: one to a line, or with commas between."
-            placeholder={'bubbles\nswing\nice cream'}
+            hint="Type or paste them, one to a line or with commas between."
             multiline
+            numberOfLines={6}
             autoCapitalize="none"
             onChangeText={() => form.clearErrors('text')}
           />

@@ -25,7 +25,7 @@ export default function FindWordScreen(): ReactNode {
     <EmptyState
       picture="mascot-puzzled"
       title="No tile has that word"
-      message="Try fewer letters, or open a board and add it."
+      message="Try fewer letters, or add it to a board."
     />
   ) : (
     <EmptyState title="Which word?" message="Every board is searched, hidden tiles too." />

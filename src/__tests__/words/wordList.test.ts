@@ -34,6 +34,9 @@ describe('splitting a list', () => {
     ['a word processor’s numbers', '10.\tapple\nb.\tice cream\niv)\tpear'],
     ['a word processor’s bullets', '\uF0B7\tapple\no\tice cream\n§\tpear'],
     ['a spreadsheet’s rows', '1\tapple\n2\tice cream\n3\tpear'],
+    ['a spreadsheet’s ticks', 'TRUE\tapple\nFALSE\tice cream\nFALSE\tpear'],
+    ['spaced slashes', 'apple / ice cream / pear'],
+    ['brackets', '["apple", "ice cream", "pear"]'],
     ['dashes', '- apple\n  –ice cream\n* pear\n-----'],
     ['bullets', '• apple\n➢ ice cream\n■ pear'],
     ['bullets on one line', 'apple • ice cream · pear'],
@@ -96,10 +99,10 @@ describe('the review', () => {
     const result = review(`don't, JUICE, Don’t, DON'T, ${long}, papa, papá, dog`, 3);
     expect(labels(result)).toEqual(["don't", 'papa', 'papá']);
     expect(explainLeftOut(result.leftOut, DEMO)).toEqual([
-      'Left out, as the free demo holds 20 tiles: “dog”.',
-      'Left out, as a label holds 30 characters: “I would like to go to the big…”.',
-      'Already on this board: “JUICE”.',
-      'Repeats left out: “Don’t”.',
+      ['The free demo holds 20 tiles', '“dog”'],
+      ['Over 30 characters', '“I would like to go to the big…”'],
+      ['Already on this board', '“JUICE”'],
+      ['Repeated in your list', '“Don’t”'],
     ]);
   });
 
@@ -117,9 +120,7 @@ describe('the review', () => {
     const result = review(text, roomOn(board.id, PREMIUM, [board], tiles));
     expect(labels(result)).toHaveLength(MAX_SLOTS - 12);
     expect(explainLeftOut(result.leftOut, PREMIUM)).toEqual([
-      expect.stringMatching(
-        /^Left out, as a board holds 1,200 tiles: “word 1188”.* and 3,807 others\.$/,
-      ),
+      ['A board holds 1,200 tiles', expect.stringMatching(/^“word 1188”.* and 3,807 others$/)],
     ]);
   });
 

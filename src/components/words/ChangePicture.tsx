@@ -22,13 +22,12 @@ interface Props {
 /** The closest pictures for a word, no picture at all, and the way to the whole library. */
 export function ChangePicture({ word, onPick, onClose }: Props): ReactNode {
   const matches = searchPictures(word.label, MATCHES);
-  const [browsing, setBrowsing] = useState(matches.length === 0 && !word.imagePath);
+  const [browsing, setBrowsing] = useState(false);
+  const library = (
+    <PictureLibrary opensWith="" selected={word.imagePath} onPick={onPick} onClose={onClose} />
+  );
 
-  if (browsing) {
-    return (
-      <PictureLibrary opensWith="" selected={word.imagePath} onPick={onPick} onClose={onClose} />
-    );
-  }
+  if (matches.length === 0 && !word.imagePath) return library;
   return (
     <Dialog title={`A picture for “${word.label}”`} onClose={onClose}>
       <Wrap role="radiogroup" aria-label="Pictures" style={styles.options}>
@@ -50,6 +49,8 @@ export function ChangePicture({ word, onPick, onClose }: Props): ReactNode {
         onPress={() => setBrowsing(true)}
       />
       <Button label="Cancel" kind="plain" onPress={onClose} />
+      {/* iOS can open one modal from inside another, but not while another is closing. */}
+      {browsing && library}
     </Dialog>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
 import { usePlan } from '@/hooks/usePlan';
 import type { LeftOut } from '@/services/words/addMany';
 import { explainLeftOut } from '@/services/words/explainLeftOut';
@@ -15,7 +16,13 @@ export function LeftOutNotes({ leftOut }: { leftOut: LeftOut }): ReactNode {
 
   const { noRoom, tooLong } = leftOut;
   return (
-    <Notice warning={noRoom.length + tooLong.length > 0} text={reasons.join('\n')}>
+    <Notice warning={noRoom.length + tooLong.length > 0} text="These are left out.">
+      {reasons.map(([reason, entries]) => (
+        <Text key={reason} size="small">
+          <Text size="small" bold>{`${reason}: `}</Text>
+          {entries}
+        </Text>
+      ))}
       {noRoom.length > 0 && !plan.premium && (
         <Button
           label="See Premium"

@@ -1,6 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
@@ -29,11 +29,11 @@ export function ReadyBoardCard({ ready, onPreview }: Props): ReactNode {
     <Card flush>
       <Row label={name} detail={`${about} ${words.length}\u00A0words.`} onPress={onPreview} />
       <View style={styles.foot}>
-        <View style={styles.pictures}>
+        <Pressable accessible={false} tabIndex={-1} onPress={onPreview} style={styles.pictures}>
           {glimpse.map(({ imagePath }) => (
             <Picture key={imagePath} path={imagePath} size={PICTURE} />
           ))}
-        </View>
+        </Pressable>
         {added ? (
           <AddedMark />
         ) : (

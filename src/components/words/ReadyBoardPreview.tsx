@@ -7,9 +7,11 @@ import { useBurrow } from '@/hooks/useBurrow';
 import { usePageWidth } from '@/hooks/usePageWidth';
 import { readyTiles } from '@/services/words/addReadyBoard';
 import type { ReadyBoard } from '@/services/words/readyBoards';
-import { space, target, useTheme } from '@/theme';
+import { space, useTheme } from '@/theme';
 
 import { TileButton } from './TileButton';
+
+const LEAST_HEIGHT = 66;
 
 /** A ready-made board with every word in its place. A tap speaks the word. */
 export function ReadyBoardPreview({ ready }: { ready: ReadyBoard }): ReactNode {
@@ -19,7 +21,7 @@ export function ReadyBoardPreview({ ready }: { ready: ReadyBoard }): ReactNode {
   const room = usePageWidth();
   const gap = room / ready.columns < 80 ? space.xs : space.sm;
   const width = Math.floor((room + gap) / ready.columns - gap);
-  const size = { width, height: Math.max(width, target.roomy) };
+  const size = { width, height: Math.max(width, LEAST_HEIGHT) };
 
   return (
     <Wrap style={{ gap, justifyContent: 'center' }}>

@@ -10,7 +10,6 @@ import { usePageWidth } from '@/hooks/usePageWidth';
 import { useSettings } from '@/hooks/useRecord';
 import { sampleBoard } from '@/services/family/samples';
 import { gridFor } from '@/services/talk/grid';
-import { counted } from '@/services/text';
 import { space, target } from '@/theme';
 import type { Tile } from '@/types/talk';
 
@@ -33,7 +32,9 @@ export function TouchTrial(): ReactNode {
   return (
     <TouchSurface style={styles.trial}>
       <Text bold centered>
-        {said ? `Said “${said.label}” ${counted(said.times, 'time')}` : 'Try it here'}
+        {said
+          ? `Said “${said.label}” ${said.times > 1 ? `${said.times} times` : 'once'}`
+          : 'Try it here'}
       </Text>
       <TileGrid
         tiles={tiles}

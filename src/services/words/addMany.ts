@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { boardsInPlan, type Plan } from '@/services/billing/plan';
+import type { Plan } from '@/services/billing/plan';
+import { accessTo } from '@/services/boards/access';
 import { addTiles } from '@/services/boards/edits';
 import { likelyPicture } from '@/services/pictures/search';
 import * as field from '@/services/records/fields';
@@ -54,8 +55,8 @@ const spellingOf = (label: string): string =>
 
 /** How many more tiles the plan and its slots let a board take. */
 export function roomOn(boardId: string, plan: Plan, boards: Board[], present: Tile[]): number {
-  if (!boardsInPlan(plan, boards).some(({ id }) => id === boardId)) return 0;
-  return Math.max(0, Math.min(plan.tiles, MAX_SLOTS) - present.length);
+  if (!accessTo(plan, boards, boardId, present).canAddTile) return 0;
+  return Math.min(plan.tiles, MAX_SLOTS) - present.length;
 }
 
 /** Sorts a list into tiles and what is left out. Unticking a word makes room for the next. */

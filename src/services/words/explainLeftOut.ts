@@ -18,18 +18,18 @@ function named(entries: string[]): string {
     : first;
 }
 
-/** A sentence for each reason why some of a list will not become tiles. */
-export function explainLeftOut(leftOut: LeftOut, plan: Plan): string[] {
+/** Each reason why some of a list will not become tiles, with the entries that it applies to. */
+export function explainLeftOut(leftOut: LeftOut, plan: Plan): [reason: string, entries: string][] {
   const limit = plan.premium
-    ? `a board holds ${counted(MAX_SLOTS, 'tile')}`
-    : `the free demo holds ${plan.tiles} tiles`;
+    ? `A board holds ${counted(MAX_SLOTS, 'tile')}`
+    : `The free demo holds ${plan.tiles} tiles`;
   const reasons: [string, string[]][] = [
-    [`Left out, as ${limit}`, leftOut.noRoom],
-    [`Left out, as a label holds ${LONGEST_LABEL} characters`, leftOut.tooLong],
+    [limit, leftOut.noRoom],
+    [`Over ${LONGEST_LABEL} characters`, leftOut.tooLong],
     ['Already on this board', leftOut.onBoard],
-    ['Repeats left out', leftOut.repeated],
+    ['Repeated in your list', leftOut.repeated],
   ];
   return reasons
     .filter(([, entries]) => entries.length > 0)
-    .map(([reason, entries]) => `${reason}: ${named(entries)}.`);
+    .map(([reason, entries]) => [reason, named(entries)]);
 }

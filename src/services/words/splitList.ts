@@ -2,13 +2,15 @@ import { tidy } from '@/services/text';
 
 const INVISIBLE = /[\0-\x08\x0E-\x1F\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/g;
 const LINE_BREAKS = /[\r\n\v\f\u0085\u2028\u2029]/;
-const SEPARATOR = /[\t,;，；、､،؛|•◦▪‣●]|: | · /;
+const SEPARATOR = /[\t,;，；、､،؛|•◦▪‣●]|: | [·/] /;
 /** A spreadsheet quotes a cell that holds a comma, and so does a careful person. */
 const QUOTED_CELL = /(?<=^|[\t,;]) {0,3}["“]([^"“”]{1,200})["”] {0,3}(?=$|[\t,;])/;
+const ALL_IN_BRACKETS = /^\[([^[\]]+)\]$/;
 const ALL_IN_QUOTES = /^["“]([^"“”]+)["”]$/;
 
-/** A spreadsheet's row number, or a word processor's bullet that has lost its symbol font. */
-const MARGIN = /^ {0,16}(?:\p{Nd}{1,4}[\t、](?!\p{Nd})|[oØü]\t(?=\S\S)|[✅☑✔]\uFE0F?\t)/u;
+/** A spreadsheet's row number or tick, or a word processor's bullet that has lost its symbol font. */
+const MARGIN =
+  /^ {0,16}(?:\p{Nd}{1,4}[\t、](?!\p{Nd})|[oØü](?:\t| {2,16})(?=\S\S)|(?:TRUE|FALSE|[✅☑✔]\uFE0F?)\t)/u;
 const TABBED_NUMBER = /^(\s*\(?(?:\w|[ivx]{2,5})[.)])\t/i;
 const STARTS_NUMBERED = /^\s*\d{1,4}[.)]\s/;
 const LATER_NUMBERS = / \d{1,4}[.)] /g;
@@ -68,6 +70,7 @@ export function splitList(text: string): string[] {
   return text
     .replace(INVISIBLE, '')
     .trim()
+    .replace(ALL_IN_BRACKETS, '$1')
     .replace(ALL_IN_QUOTES, '$1')
     .split(LINE_BREAKS)
     .flatMap(cellsIn)
