@@ -78,9 +78,10 @@ export function mediaFrom(file: BoardFile, arrivals: Arrivals): BringMedia {
 
   return async (kind, media, boardName) => {
     const embedded = media.data && embeddedBytes(media.data);
-    const part =
-      file.find(media.path, boardName) ??
-      file.find(file.manifest.paths?.[kind].get(media.id ?? ''));
+    // Cboard's own paths lack their folder, and only its manifest has them right.
+    const part = [media.path, file.manifest.paths?.[kind].get(media.id ?? ''), media.id]
+      .map((place) => file.find(place, boardName))
+      .find(Boolean);
     const path =
       (embedded && (await keep(kind, embedded))) || (part && (await keepPart(kind, part)));
     if (path) return { path };
