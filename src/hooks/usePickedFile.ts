@@ -1,10 +1,11 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import type { PickedDocument } from '@/services/device/Device';
 import type { Job } from '@/services/transfer/job';
 
 import { useBurrow } from './useBurrow';
 import { useOneAtATime } from './useOneAtATime';
+import { useOnLeaving } from './useOnLeaving';
 import { useOuting } from './useOuting';
 import type { Transfer } from './useTransfer';
 
@@ -24,36 +25,25 @@ export function usePickedFile<T>(
 ): { found: T | undefined; choose(): void } {
   const { documents } = useBurrow().device;
   const outing = useOuting();
-  const [found, setFound] = useState<T>();
-  const visit = useRef<{ isOver: boolean; letGo?(): Promise<void> }>({ isOver: false });
+  const onLeaving = useOnLeaving();
+  const [held, setHeld] = useState<{ found: T; letGo(): void }>();
 
   const [choose] = useOneAtATime(async () => {
     const file = await outing(() => documents.pick()).catch(transfer.fail);
     if (!file) return;
-    const { current } = visit;
-    void current.letGo?.();
-    current.letGo = undefined;
-    setFound(undefined);
+    held?.letGo();
+    setHeld(undefined);
+    onLeaving(null);
 
-    const result = await transfer.run(title, (job) => read(file, job));
-    async function letGo(): Promise<void> {
-      await Promise.allSettled([file?.close(), result && release?.(result)]);
-    }
-    if (!result || current.isOver) return letGo();
-    current.letGo = letGo;
-    setFound(result);
+    const found = await transfer.run(title, (job) => read(file, job));
+    const letGo = (): void => void Promise.allSettled([file.close(), found && release?.(found)]);
+    if (!found) return letGo();
+    setHeld({ found, letGo });
+    onLeaving(letGo);
   });
 
   const chooseOnArrival = useEffectEvent(() => choose());
-  useEffect(() => {
-    const { current } = visit;
-    current.isOver = false;
-    chooseOnArrival();
-    return () => {
-      current.isOver = true;
-      void current.letGo?.();
-    };
-  }, []);
+  useEffect(() => chooseOnArrival(), []);
 
-  return { found, choose };
+  return { found: held?.found, choose };
 }

@@ -1,9 +1,10 @@
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 
 import { explainTransferFailure } from '@/services/transfer/explain';
 import { Cancelled, createJob, type Job, type JobProgress } from '@/services/transfer/job';
 
 import { useBurrow } from './useBurrow';
+import { useOnLeaving } from './useOnLeaving';
 
 export interface Running extends JobProgress {
   title: string;
@@ -24,16 +25,7 @@ export function useTransfer(area: 'import' | 'backup', outcome: string): Transfe
   const { device, unlockWatch, noteFault } = useBurrow();
   const [running, setRunning] = useState<Running | null>(null);
   const [problem, setProblem] = useState<string | null>(null);
-  const visit = useRef<{ isOver: boolean; cancel?(): void }>({ isOver: false });
-
-  useEffect(() => {
-    const { current } = visit;
-    current.isOver = false;
-    return () => {
-      current.isOver = true;
-      current.cancel?.();
-    };
-  }, []);
+  const onLeaving = useOnLeaving();
 
   function fail(error: unknown): undefined {
     if (error instanceof Cancelled) return;
@@ -45,9 +37,8 @@ export function useTransfer(area: 'import' | 'backup', outcome: string): Transfe
     const stopper = new AbortController();
     const cancel = (): void => stopper.abort();
     const show = (progress: JobProgress): void => setRunning({ ...progress, title, cancel });
-    visit.current.cancel = cancel;
-    // The work still starts, so that it can clear up what it was handed.
-    if (visit.current.isOver) cancel();
+    // On a screen already left the work still starts, so that it clears up what it was handed.
+    onLeaving(cancel);
     setProblem(null);
     show({ fraction: 0, canCancel: true });
     // A phone that dozes off would lock the app, and so cancel the work.

@@ -23,14 +23,13 @@ function SaveBackup({ onDone }: { onDone(): void }): ReactNode {
   const outing = useOuting();
   const { running, problem, run, fail } = useTransfer('backup', 'No backup was saved.');
   const [withCheckIns, setWithCheckIns] = useState(false);
-  const [saved, setSaved] = useState<SavedBackup & { name: string }>();
+  const [saved, setSaved] = useState<SavedBackup>();
 
   const [save] = useOneAtATime(async () => {
-    const name = backupName();
-    const document = await outing(() => burrow.device.documents.create(name)).catch(fail);
+    const document = await outing(() => burrow.device.documents.create(backupName())).catch(fail);
     if (!document) return;
     await run('Saving the backup', async (job) =>
-      setSaved({ name, ...(await saveBackup(burrow, document, { withCheckIns }, job)) }),
+      setSaved(await saveBackup(burrow, document, { withCheckIns }, job)),
     );
   });
 
@@ -41,7 +40,7 @@ function SaveBackup({ onDone }: { onDone(): void }): ReactNode {
         <EmptyState
           picture="mascot"
           title="Backup saved"
-          message={`Look for “${saved.name}”. Keep a copy away from this device too.`}
+          message="It is called “Dayburrow backup”, with today’s date. Keep a copy away from this device too."
         />
       </Screen>
     );

@@ -55,9 +55,7 @@ export default function ImportBoardsScreen({ navigation }: ScreenProps<'ImportBo
   return (
     <Screen title={TITLE} footer={<Button label="Add these boards" onPress={onAdd} />}>
       {!!problem && <Notice warning text={problem} />}
-      {!fits && (
-        <Notice text="This is more than the free demo holds. Adding it needs a subscription." />
-      )}
+      {!fits && <Notice text="This is more than the free demo holds, so it needs Premium." />}
       <SetPreview {...set.boards[0]} />
       <SetSummary set={set} />
       <Button label="Choose another file" kind="plain" onPress={choose} />

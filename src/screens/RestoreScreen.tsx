@@ -66,7 +66,7 @@ function RestoreBackup({
       {!!problem && <Notice warning text={problem} />}
       <BackupContents summary={found.summary} />
       {goesPastPlan(found.summary, plan) && (
-        <Notice text="All of it comes back. What lies past the free demo’s limits is read-only until you subscribe, or restore your purchase in Subscription." />
+        <Notice text="All of it comes back, but some is read-only without Premium. If you have paid before, restore your purchase in Subscription afterwards." />
       )}
       <Button label="Choose another file" kind="plain" onPress={choose} />
     </Screen>

@@ -12,7 +12,7 @@ export function ImportHelp(): ReactNode {
         Bring in boards from Cboard, CoughDrop, AsTeRICS or your child’s therapist.
       </Point>
       <Point icon={FileDown}>
-        In the other app, export them in Open Board Format. The file’s name ends in .obz or .obf.
+        Export them in Open Board Format: one .obz or .obf file, of up to 500 boards and 250 MB.
       </Point>
       <Point icon={Eye}>You will see what it holds before anything is added.</Point>
     </>

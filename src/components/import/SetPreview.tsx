@@ -9,9 +9,10 @@ import { counted } from '@/services/text';
 import { space, useTheme } from '@/theme';
 
 const SMALLEST_CELL = 58;
-const LARGEST_CELL = 96;
+const LARGEST_CELL = 124;
+const TILE_HEIGHT = 84;
 /** Few enough that the summary beneath is in sight on most phones. */
-const MOST_ROWS = 3;
+const MOST_ROWS = 2;
 
 const upTo = (length: number): number[] => Array.from({ length }, (_, index) => index);
 
@@ -21,14 +22,13 @@ export function SetPreview({ board, tiles }: FilledBoard): ReactNode {
   const room = usePageWidth() + space.xs;
   const columns = Math.min(board.columns, Math.floor(room / SMALLEST_CELL));
   const rows = Math.min(board.rows, MOST_ROWS);
-  const side = Math.min(LARGEST_CELL, room / columns) - space.xs;
-  const size = { width: side, height: Math.max(side, 68) };
+  const size = { width: Math.min(LARGEST_CELL, room / columns) - space.xs, height: TILE_HEIGHT };
   const gap = { ...size, borderRadius: tileCorner(size), backgroundColor: colors.gap };
   const shown = new Map(tiles.filter(({ hidden }) => !hidden).map((tile) => [tile.position, tile]));
 
   return (
     <View style={styles.preview}>
-      <Text role="heading" aria-level={2} size="large" bold>
+      <Text role="heading" aria-level={2} size="large" bold style={styles.name}>
         {board.name}
       </Text>
       {upTo(rows).map((row) => (
@@ -45,7 +45,7 @@ export function SetPreview({ board, tiles }: FilledBoard): ReactNode {
       ))}
       {(columns < board.columns || rows < board.rows) && (
         <Text size="small" tone="quiet">
-          {`Part of a board that is ${counted(board.columns, 'tile')} wide.`}
+          {`Part of a board of ${counted(board.columns, 'column')} and ${counted(board.rows, 'row')}`}
         </Text>
       )}
     </View>
@@ -54,5 +54,6 @@ export function SetPreview({ board, tiles }: FilledBoard): ReactNode {
 
 const styles = StyleSheet.create({
   preview: { gap: space.xs },
+  name: { marginBottom: space.xs },
   row: { flexDirection: 'row', gap: space.xs },
 });

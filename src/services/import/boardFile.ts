@@ -12,7 +12,7 @@ import { unescaped } from './dataUri';
 import { holdTo } from './limits';
 import { obfBoard, obzManifest, type ObfBoard, type ObzManifest } from './schema';
 
-export const NO_BOARDS =
+const NO_BOARDS =
   'This file holds no boards in Open Board Format. In the other app, export them as .obz or .obf, then choose that file.';
 
 /** One file inside an .obz. */

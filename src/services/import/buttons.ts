@@ -8,14 +8,14 @@ import { translations, type ObfBoard, type ObfButton } from './schema';
 
 const LONGEST_LABEL = 30;
 
-/** CoughDrop has also written its actions in the place of the spoken text. */
+/** An action may also stand in the place of the spoken text. */
 const ACTION = /^(\+\S|:[a-z][\w-]{2,}(\(.*\))?$)/;
 
 export type Purpose = 'word' | 'link' | 'home' | 'spellingKeys' | 'controlKeys';
 
-export function purposeOf({ action, actions, vocalization, load_board }: ObfButton): Purpose {
-  if (load_board) return 'link';
-  const all = [action, ...actions, vocalization]
+export function purposeOf(button: ObfButton): Purpose {
+  if (button.load_board && !button.ext_coughdrop_link_disabled) return 'link';
+  const all = [button.action, ...button.actions, button.vocalization]
     .map((text) => text?.trim() ?? '')
     .filter((text) => ACTION.test(text));
   if (all.length === 0) return 'word';
@@ -33,14 +33,12 @@ export function wordingOf({ locale = 'en', strings }: ObfBoard): (text?: string)
   return (text = '') => tidy(own.get(text) || text);
 }
 
+/** Cuts after a whole word, unless that would lose most of the text. */
 export function shortened(text: string): string {
   const all = characters(text);
-  return all.length > LONGEST_LABEL
-    ? `${all
-        .slice(0, LONGEST_LABEL - 1)
-        .join('')
-        .trimEnd()}…`
-    : text;
+  if (all.length <= LONGEST_LABEL) return text;
+  const space = all.lastIndexOf(' ', LONGEST_LABEL - 1);
+  return `${all.slice(0, space > LONGEST_LABEL / 2 ? space : LONGEST_LABEL - 1).join('')}…`;
 }
 
 /** A tile is opaque, so a see-through colour becomes what it looked like on white. */

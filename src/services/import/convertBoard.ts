@@ -95,7 +95,7 @@ export async function convertBoard(obf: ObfBoard, context: Context): Promise<Con
       tally[purpose] += 1;
       continue;
     }
-    const link = purpose === 'home' ? purpose : button.load_board;
+    const link = { home: 'home' as const, link: button.load_board, word: undefined }[purpose];
     const tile = await tileFor(button, position, link);
     if (tile) converted.tiles.push(tile);
     else tally.blankButtons += 1;

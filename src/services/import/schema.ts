@@ -41,6 +41,7 @@ const button = z.object({
   background_color: text,
   hidden: flag,
   ext_cboard_hidden: flag,
+  ext_coughdrop_link_disabled: flag,
   action: text,
   actions: z.array(z.string()).catch([]),
   load_board: optional(link.refine((target) => Object.values(target).some(Boolean))),
