@@ -59,7 +59,11 @@ export const picnicSet = (name = 'Picnic') =>
       name,
       [
         ['we', { label: 'like', background_color: 'rgb(200, 255, 200)' }, null],
-        [{ ...linkTo('fruit', 'boards/fruit.obf'), image_id: 'red' }, { label: 's', action: '+s' }, null],
+        [
+          { ...linkTo('fruit', 'boards/fruit.obf'), image_id: 'red' },
+          { label: 's', action: '+s' },
+          null,
+        ],
         [{ label: 'cake', image_id: 'web' }, linkTo('games', 'boards/gone.obf'), 'water'],
       ],
       { images: [{ id: 'web', url: 'https://pictures.invalid/cake.png' }] },

@@ -20,8 +20,10 @@ const folder = process.env.BOARD_SAMPLES;
  * BOARD_SAMPLES to a folder of them whose index.json lists each under `files`.
  */
 export const BOARD_SAMPLES: BoardSample[] = folder
-  ? JSON.parse(readFileSync(join(folder, 'index.json'), 'utf8')).files.map((sample: BoardSample) => ({
-      ...sample,
-      path: join(folder, sample.file),
-    }))
+  ? JSON.parse(readFileSync(join(folder, 'index.json'), 'utf8')).files.map(
+      (sample: BoardSample) => ({
+        ...sample,
+        path: join(folder, sample.file),
+      }),
+    )
   : [];

@@ -46,5 +46,13 @@ export function contentOf({ disk }: FakePhone): Record<string, unknown> {
     name.endsWith('Path') && String(value).startsWith('media/')
       ? Buffer.from(disk.files.get(String(value))!).toString('base64')
       : value;
-  return Object.fromEntries([...disk.values].map(([key, text]) => [key, JSON.parse(text, withFiles)]));
+  return Object.fromEntries(
+    [...disk.values].map(([key, text]) => [key, JSON.parse(text, withFiles)]),
+  );
+}
+
+/** Makes each read or write of a folder take time, so that a test can act in between. */
+export function slowDown({ disk }: FakePhone, folder: string, ms = 1000) {
+  disk.beforeRead = disk.beforeWrite = (target) =>
+    target.startsWith(`${folder}/`) && new Promise((resolve) => setTimeout(resolve, ms));
 }

@@ -28,11 +28,14 @@ function withListing(zip: Uint8Array, change: (listing: Buffer) => void) {
 }
 
 describe('reading', () => {
-  test.each([0, 6] as const)('an entry of many pieces comes back whole at level %d', async (level) => {
-    const text = Array.from({ length: 200_000 }, (_, at) => (at * 7919) % 100_003).join();
-    expect(await readFrom(zipOf({ big: text, empty: '' }, level), 'big')).toBe(text);
-    expect(await readFrom(zipOf({ empty: '' }, level), 'empty')).toBe('');
-  });
+  test.each([0, 6] as const)(
+    'an entry of many pieces comes back whole at level %d',
+    async (level) => {
+      const text = Array.from({ length: 200_000 }, (_, at) => (at * 7919) % 100_003).join();
+      expect(await readFrom(zipOf({ big: text, empty: '' }, level), 'big')).toBe(text);
+      expect(await readFrom(zipOf({ empty: '' }, level), 'empty')).toBe('');
+    },
+  );
 
   test('a streamed zip, whose sizes follow each entry, reads with a comment after it', async () => {
     const parts: Uint8Array[] = [];

@@ -112,7 +112,11 @@ describe('words', () => {
   test('spelling keys, controls and empty buttons leave gaps, and are counted', async () => {
     const { tiles, tally } = await importBoards(
       obf('Keys', [
-        [{ label: 'a', action: '+a' }, { label: 'space', action: ':space' }, { label: 's', vocalization: '+s' }],
+        [
+          { label: 'a', action: '+a' },
+          { label: 'space', action: ':space' },
+          { label: 's', vocalization: '+s' },
+        ],
         [{ label: 'Clear', actions: [':clear'] }, { label: ' ' }, 'yes'],
       ]),
     );
@@ -128,7 +132,9 @@ describe('sets', () => {
       { name: 'Picnic', inTabs: true, setId: expect.any(String) },
       { name: 'Fruit', inTabs: false, setId: boards[0].setId },
     ]);
-    expect(tiles.filter((tile) => tile.linkBoardId)).toMatchObject([{ label: 'fruit', linkBoardId: boards[1].id }]);
+    expect(tiles.filter((tile) => tile.linkBoardId)).toMatchObject([
+      { label: 'fruit', linkBoardId: boards[1].id },
+    ]);
     expect(summarise(2, tally).leftOut).toEqual([
       expect.stringMatching(/^1 spelling key/),
       expect.stringMatching(/^1 web picture/),
@@ -147,12 +153,20 @@ describe('sets', () => {
   ])('the link %j finds its board', async (load_board) => {
     const { boards, tiles } = await importBoards(
       zipOf({
-        'manifest.json': { root: 'boards/top.obf', paths: { boards: { listed: 'boards/My food.obf' } } },
+        'manifest.json': {
+          root: 'boards/top.obf',
+          paths: { boards: { listed: 'boards/My food.obf' } },
+        },
         'boards/top.obf': obf('Top', [[{ label: 'food', load_board }]]),
         'boards/My food.obf': obf('Food', [['egg']], { id: 7 }),
       }),
     );
     expect(tiles[0].linkBoardId).toBe(boards[1].id);
+  });
+
+  test('a link that CoughDrop has switched off is a plain word', async () => {
+    const button = { label: 'go', load_board: { id: 'Board' }, ext_coughdrop_link_disabled: true };
+    expect(await tileFrom(button)).toMatchObject({ label: 'go', linkBoardId: null });
   });
 
   test('a set that was unpacked on a Mac and packed again imports the same', async () => {

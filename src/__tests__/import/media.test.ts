@@ -6,7 +6,8 @@ import { filesIn, importBoards } from '../../../test/transfers';
 
 const WAV = 'RIFF\0\0\0\0WAVEfmt ';
 
-const blank = (width = 8, height = 6) => sharp({ create: { width, height, channels: 4, background: '#C008' } });
+const blank = (width = 8, height = 6) =>
+  sharp({ create: { width, height, channels: 4, background: '#C008' } });
 const pictured = (image: object, label = 'zzz') =>
   obf('Board', [[{ label, image_id: 1 }]], { images: [{ id: 1, ...image }] });
 
@@ -26,16 +27,27 @@ describe('finding a picture', () => {
   test.each([
     ['its path', { path: 'images/a.svg' }, 'images/a.svg', {}],
     ['the manifest alone', {}, 'images/a.svg', { 1: 'images/a.svg' }],
-    ['Cboard’s two spellings', { path: '/custom/a.svg' }, 'images//custom/a.svg', { 1: 'images//custom/a.svg' }],
+    [
+      'Cboard’s two spellings',
+      { path: '/custom/a.svg' },
+      'images//custom/a.svg',
+      { 1: 'images//custom/a.svg' },
+    ],
     ['a name in another Unicode form', { path: 'caf\u00e9.svg' }, 'cafe\u0301.svg', {}],
     ['its path, after bad data', { data: dataUri('nonsense'), path: 'a.svg' }, 'a.svg', {}],
     ['a path that climbs out', { path: '../../records/boards' }, '../../records/boards', {}],
   ])('by %s', async (_, image, entry, images) => {
     const { phone, tiles } = await importBoards(
-      zipOf({ 'a.obf': pictured(image), [entry]: dot('red'), 'manifest.json': { paths: { images } } }),
+      zipOf({
+        'a.obf': pictured(image),
+        [entry]: dot('red'),
+        'manifest.json': { paths: { images } },
+      }),
     );
     expect(tiles[0].imagePath).toMatch(/^media\/\w+\.svg$/);
-    const drawings = [...phone.disk.files].filter(([, content]) => String(content).includes('<svg'));
+    const drawings = [...phone.disk.files].filter(([, content]) =>
+      String(content).includes('<svg'),
+    );
     expect(drawings.map(([path]) => path)).toEqual([tiles[0].imagePath]);
   });
 
@@ -69,28 +81,49 @@ describe('finding a picture', () => {
 });
 
 describe('bitmaps', () => {
-  test.each(['png', 'jpg', 'gif', 'webp'] as const)('a %s is known by its bytes', async (format) => {
-    const bytes = await blank().toFormat(format).toBuffer();
-    const { tiles, stored } = await importBoards(pictured({ data: dataUri(bytes, 'text/plain') }));
-    expect(tiles[0].imagePath.split('.')[1]).toBe(format);
-    expect(await sharp(stored(tiles[0].imagePath)).raw().toBuffer()).toEqual(await sharp(bytes).raw().toBuffer());
-  });
+  test.each(['png', 'jpg', 'gif', 'webp'] as const)(
+    'a %s is known by its bytes',
+    async (format) => {
+      const bytes = await blank().toFormat(format).toBuffer();
+      const { tiles, stored } = await importBoards(
+        pictured({ data: dataUri(bytes, 'text/plain') }),
+      );
+      expect(tiles[0].imagePath.split('.')[1]).toBe(format);
+      expect(await sharp(stored(tiles[0].imagePath)).raw().toBuffer()).toEqual(
+        await sharp(bytes).raw().toBuffer(),
+      );
+    },
+  );
 
-  test.each(['png', 'webp'] as const)('a %s loses its EXIF and stays see-through', async (format) => {
-    const bytes = await blank().withExif({ IFD0: { Artist: 'at home' } }).toFormat(format).toBuffer();
-    expect((await sharp(bytes).metadata()).exif).toBeDefined();
-    const { tiles, stored } = await importBoards(pictured({ data: dataUri(bytes) }));
-    const { exif, hasAlpha, width } = await sharp(stored(tiles[0].imagePath)).metadata();
-    expect({ exif, hasAlpha, width }).toEqual({ exif: undefined, hasAlpha: true, width: 8 });
-  });
+  test.each(['png', 'webp'] as const)(
+    'a %s loses its EXIF and stays see-through',
+    async (format) => {
+      const bytes = await blank()
+        .withExif({ IFD0: { Artist: 'at home' } })
+        .toFormat(format)
+        .toBuffer();
+      expect((await sharp(bytes).metadata()).exif).toBeDefined();
+      const { tiles, stored } = await importBoards(pictured({ data: dataUri(bytes) }));
+      const { exif, hasAlpha, width } = await sharp(stored(tiles[0].imagePath)).metadata();
+      expect({ exif, hasAlpha, width }).toEqual({ exif: undefined, hasAlpha: true, width: 8 });
+    },
+  );
 
   test.each([
-    ['a photo with EXIF', () => blank().withExif({ IFD0: { Artist: 'at home' } }).jpeg()],
+    [
+      'a photo with EXIF',
+      () =>
+        blank()
+          .withExif({ IFD0: { Artist: 'at home' } })
+          .jpeg(),
+    ],
     ['a large photo', () => blank(1600, 1200).jpeg()],
     ['a very large symbol', () => blank(2600, 2600).png()],
     ['a very large WebP', () => blank(2600, 2600).webp({ lossless: true, effort: 0 })],
   ])('%s is encoded again, and the original is not kept', async (_, picture) => {
-    const { phone, tiles, stored } = await importBoards(pictured({ data: dataUri(await picture().toBuffer()) }));
+    const { phone, tiles, stored } = await importBoards(
+      pictured({ data: dataUri(await picture().toBuffer()) }),
+    );
     expect(String(stored(tiles[0].imagePath))).toMatch(/squared$/);
     expect([...filesIn(phone, 'media'), ...filesIn(phone, 'inbox')]).toEqual([tiles[0].imagePath]);
   });
@@ -119,7 +152,9 @@ test.each([
   ['#EXTM3U', undefined],
 ])('a sound that starts %j is kept as %s, whatever its type says', async (start, extension) => {
   const sounds = [{ id: 1, data: dataUri(Buffer.from(start, 'latin1'), 'audio/mp3') }];
-  const { tiles, tally } = await importBoards(obf('Board', [[{ label: 'a', sound_id: 1 }]], { sounds }));
+  const { tiles, tally } = await importBoards(
+    obf('Board', [[{ label: 'a', sound_id: 1 }]], { sounds }),
+  );
   expect(tiles[0].audioPath?.split('.')[1]).toBe(extension);
   expect(tally.lostSounds).toBe(extension ? 0 : 1);
 });

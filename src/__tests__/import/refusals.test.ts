@@ -11,7 +11,8 @@ import { backUp, importBoards } from '../../../test/transfers';
 
 const MB = 1024 * 1024;
 const board = obf('Board', [['a']]);
-const many = <T>(length: number, item: (at: number) => T) => Array.from({ length }, (_, at) => item(at));
+const many = <T>(length: number, item: (at: number) => T) =>
+  Array.from({ length }, (_, at) => item(at));
 
 function claimingSize(size: number) {
   const bytes = Buffer.from(zipOf({ 'a.obf': board }));
@@ -31,9 +32,21 @@ test.each([
   ['a set of damaged boards', () => zipOf({ 'a.obf': '{' }), /damaged/],
   ['a board with no buttons', () => obf('Board', [[null]]), /no words/],
   ['a keyboard', () => obf('Keys', [[{ label: 'a', action: '+a' }]]), /only spelling keys/],
-  ['501 boards', () => zipOf(Object.fromEntries(many(501, (at) => [`${at}.obf`, '']))), /500 boards/],
+  [
+    '501 boards',
+    () => zipOf(Object.fromEntries(many(501, (at) => [`${at}.obf`, '']))),
+    /500 boards/,
+  ],
   ['a board 25 wide', () => obf('Wide', [many(25, String)]), /24 buttons wide/],
-  ['a board of 1,201 rows', () => obf('Tall', many(1201, () => ['a'])), /1200 places/],
+  [
+    'a board of 1,201 rows',
+    () =>
+      obf(
+        'Tall',
+        many(1201, () => ['a']),
+      ),
+    /1200 places/,
+  ],
   ['a book for a label', () => obf('Board', [['word '.repeat(70_000)]]), /too much text/],
   ['a 60 MB board', () => claimingSize(60 * MB), /over 50 MB/],
   ['a set that unpacks to 600 MB', () => claimingSize(600 * MB), /unpacks to more/],
@@ -66,13 +79,23 @@ test.each([
 test('whatever stands in a board’s fields, it imports or is refused in plain words', async () => {
   const anything = fc.oneof(fc.jsonValue({ maxDepth: 1 }), fc.integer({ min: -2, max: 3 }));
   const fields = (names: string, more = {}) =>
-    fc.record({ ...Object.fromEntries(names.split(' ').map((name) => [name, anything])), ...more }, { requiredKeys: [] });
+    fc.record(
+      { ...Object.fromEntries(names.split(' ').map((name) => [name, anything])), ...more },
+      { requiredKeys: [] },
+    );
   const boards = fields('id name locale strings sounds', {
-    buttons: fc.array(fields('id label vocalization image_id sound_id background_color hidden action load_board top')),
+    buttons: fc.array(
+      fields(
+        'id label vocalization image_id sound_id background_color hidden action load_board top',
+      ),
+    ),
     images: fc.array(fields('id data path url')),
     grid: fields('rows columns', { order: fc.array(fc.array(anything)) }),
   });
   const isHandled = (content: unknown) =>
-    importBoards(content).then(({ tiles }) => tiles.length > 0, (error) => error instanceof Refusal);
+    importBoards(content).then(
+      ({ tiles }) => tiles.length > 0,
+      (error) => error instanceof Refusal,
+    );
   await fc.assert(fc.asyncProperty(boards, isHandled), { seed: 1, numRuns: 200 });
 });

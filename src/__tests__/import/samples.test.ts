@@ -5,7 +5,8 @@ import { Refusal } from '@/services/records/saveFailure';
 import { BOARD_SAMPLES } from '../../../test/boardSamples';
 import { importBoards } from '../../../test/transfers';
 
-if (BOARD_SAMPLES.length === 0) test.skip('real exports, when BOARD_SAMPLES names their folder', () => {});
+if (BOARD_SAMPLES.length === 0)
+  test.skip('real exports, when BOARD_SAMPLES names their folder', () => {});
 
 for (const { file, path, valid, root, ...counts } of BOARD_SAMPLES) {
   if (!valid) {
@@ -28,7 +29,9 @@ for (const { file, path, valid, root, ...counts } of BOARD_SAMPLES) {
 
     expect(boards[0]).toMatchObject({ name: root.name, rows: root.rows, columns: root.columns });
     const differing = root.firstRow.filter(
-      (label, at) => (label?.normalize() ?? null) !== (tiles.find(({ position }) => position === at)?.label ?? null),
+      (label, at) =>
+        (label?.normalize() ?? null) !==
+        (tiles.find(({ position }) => position === at)?.label ?? null),
     );
     expect(differing.filter((label) => !label?.startsWith('+'))).toEqual([]);
   });

@@ -9,22 +9,24 @@ const AWAY = 'https://pictures.invalid/a';
 const clean = (text: string) => cleanSvg(bytesOf(text));
 const inside = (content: string) => clean(svgOf(content))?.replace(/^<svg[^>]*>|<\/svg>$/g, '');
 
-test.each([
-  [`<script>alert(1)</script>${DOT}`],
-  ['<circle r="4" onload="alert(1)" onPress="x"/>'],
-  [`<a href="javascript:alert(1)">${DOT}</a>`, `<g>${DOT}</g>`],
-  [`<image href="${AWAY}"/><filter><feImage href="${AWAY}"/></filter>${DOT}`],
-  [`<foreignObject><iframe src="${AWAY}"/><rect/></foreignObject>${DOT}`],
-  [`<use xlink:href="${AWAY}#b"/>${DOT}`, `<use></use>${DOT}`],
-  [`<circle r="4" fill="url(${AWAY})" style="mask:url(//a.invalid);cursor:url(a)"/>`],
-  ['<circle r="4" fill="&#117;rl(a.svg#b)" stroke="\\75rl(a.svg)"/>'],
-  [`<circle r="4"><set attributeName="href" to="${AWAY}"/></circle>`],
-  [`<style>@import "${AWAY}";@font-face{src:url(${AWAY})}</style>${DOT}`],
-  [`<style><![CDATA[</style><image href="${AWAY}"/>{fill:red}]]></style>${DOT}`],
-  ['<text>&lt;image/&gt; &amp;</text>', '<text>＜image/＞ ＆</text>'],
-  [`stray words<title>A dot</title><!-- note -->${DOT}`],
-  ['<circle r="4" cx="auto" stroke-width="calc(1px)"/>'],
-].map(([content, left = DOT]) => [content, left]))('%s leaves only the drawing', (content, left) => {
+test.each(
+  [
+    [`<script>alert(1)</script>${DOT}`],
+    ['<circle r="4" onload="alert(1)" onPress="x"/>'],
+    [`<a href="javascript:alert(1)">${DOT}</a>`, `<g>${DOT}</g>`],
+    [`<image href="${AWAY}"/><filter><feImage href="${AWAY}"/></filter>${DOT}`],
+    [`<foreignObject><iframe src="${AWAY}"/><rect/></foreignObject>${DOT}`],
+    [`<use xlink:href="${AWAY}#b"/>${DOT}`, `<use></use>${DOT}`],
+    [`<circle r="4" fill="url(${AWAY})" style="mask:url(//a.invalid);cursor:url(a)"/>`],
+    ['<circle r="4" fill="&#117;rl(a.svg#b)" stroke="\\75rl(a.svg)"/>'],
+    [`<circle r="4"><set attributeName="href" to="${AWAY}"/></circle>`],
+    [`<style>@import "${AWAY}";@font-face{src:url(${AWAY})}</style>${DOT}`],
+    [`<style><![CDATA[</style><image href="${AWAY}"/>{fill:red}]]></style>${DOT}`],
+    ['<text>&lt;image/&gt; &amp;</text>', '<text>＜image/＞ ＆</text>'],
+    [`stray words<title>A dot</title><!-- note -->${DOT}`],
+    ['<circle r="4" cx="auto" stroke-width="calc(1px)"/>'],
+  ].map(([content, left = DOT]) => [content, left]),
+)('%s leaves only the drawing', (content, left) => {
   expect(inside(content)).toBe(left);
 });
 
@@ -48,9 +50,11 @@ test('a file from a drawing program scales to its tile, and cleaning it again ch
 
 test('a gradient gets the stops that it borrows', () => {
   const stop = '<stop offset="1" stop-color="red"></stop>';
-  expect(inside(`<linearGradient id="a">${stop}</linearGradient><radialGradient xlink:href="#a"/>${DOT}`)).toContain(
-    `<radialGradient href="#a">${stop}</radialGradient>`,
-  );
+  expect(
+    inside(
+      `<linearGradient id="a">${stop}</linearGradient><radialGradient xlink:href="#a"/>${DOT}`,
+    ),
+  ).toContain(`<radialGradient href="#a">${stop}</radialGradient>`);
 });
 
 const doubling = Array.from(
@@ -62,9 +66,15 @@ test.each([
   ['is cut short', svgOf(DOT).slice(0, -3)],
   ['is a web page', `<html>${svgOf(DOT)}</html>`],
   ['has nothing left to draw', svgOf(`<image href="${AWAY}"/>`)],
-  ['needs an outside entity', `<!DOCTYPE svg [<!ENTITY x SYSTEM "${AWAY}">]>${svgOf('<text>&x;</text>')}`],
+  [
+    'needs an outside entity',
+    `<!DOCTYPE svg [<!ENTITY x SYSTEM "${AWAY}">]>${svgOf('<text>&x;</text>')}`,
+  ],
   ['uses itself', svgOf(`<g id="a">${DOT}<use href="#a"/></g>`)],
-  ['clips itself through a class', svgOf('<style>.c{clip-path:url(#a)}</style><clipPath id="a"><rect class="c"/></clipPath>')],
+  [
+    'clips itself through a class',
+    svgOf('<style>.c{clip-path:url(#a)}</style><clipPath id="a"><rect class="c"/></clipPath>'),
+  ],
   ['multiplies itself', svgOf(doubling + DOT)],
   ['is nested without end', svgOf(`${'<g>'.repeat(20_000)}${DOT}${'</g>'.repeat(20_000)}`)],
 ])('one that %s is left out', (_, text) => {
