@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
 
-import { lockoutLeftMs, PIN_TRIES, readSecurity, tryPin } from '@/services/lock/pin';
+import { LOCKOUT_MS, lockoutLeftMs, PIN_TRIES, readSecurity, tryPin } from '@/services/lock/pin';
 import { counted } from '@/services/text';
 import type { ParentSecurity } from '@/types/family';
 
@@ -8,6 +8,7 @@ import { useBurrow } from './useBurrow';
 import { useOneAtATime } from './useOneAtATime';
 
 const UNREADABLE = 'The PIN could not be checked. Try again.';
+const COUNTDOWN_STEP_MS = 250;
 
 export interface PinCheck {
   /** Undefined until it is read. Null where the device has lost the PIN. */
@@ -19,25 +20,31 @@ export interface PinCheck {
 
 export function usePinCheck(onPass: () => void): PinCheck {
   const { device } = useBurrow();
-  const [found, setFound] = useState<{ security: ParentSecurity | null; leftMs: number }>();
+  const [security, setSecurity] = useState<ParentSecurity | null>();
+  const [lockedSeconds, setLockedSeconds] = useState(0);
   const [problem, setProblem] = useState<string | null>(null);
 
-  const show = useCallback((security: ParentSecurity | null) => {
-    setFound({ security, leftMs: security ? lockoutLeftMs(security, Date.now()) : 0 });
+  const show = useCallback((found: ParentSecurity | null) => {
+    setSecurity(found);
+    setLockedSeconds(found ? Math.ceil(lockoutLeftMs(found, Date.now()) / 1000) : 0);
   }, []);
 
-  useEffect(() => {
-    readSecurity(device).then(show, () => setProblem(UNREADABLE));
-  }, [device, show]);
+  const read = useCallback(
+    () => void readSecurity(device).then(show, () => setProblem(UNREADABLE)),
+    [device, show],
+  );
+  useEffect(read, [read]);
 
+  const isLockedOut = lockedSeconds > 0;
   useEffect(() => {
-    if (!found?.leftMs) return;
-    const nextSecond = setTimeout(
-      () => void readSecurity(device).then(show, () => show(found.security)),
-      found.leftMs % 1000 || 1000,
+    if (!security || !isLockedOut) return;
+    // Too long a wait means that the clock was put back, and reading cuts it down again.
+    const countdown = setInterval(
+      () => (lockoutLeftMs(security, Date.now()) > LOCKOUT_MS ? read() : show(security)),
+      COUNTDOWN_STEP_MS,
     );
-    return () => clearTimeout(nextSecond);
-  }, [device, found, show]);
+    return () => clearInterval(countdown);
+  }, [security, isLockedOut, read, show]);
 
   const [check] = useOneAtATime(async (pin: string) => {
     const result = await tryPin(device, pin).catch(() => null);
@@ -49,6 +56,5 @@ export function usePinCheck(onPass: () => void): PinCheck {
     setProblem(failed ? `That is not the PIN. ${counted(left, 'try', 'tries')} left.` : null);
   });
 
-  const lockedSeconds = Math.ceil((found?.leftMs ?? 0) / 1000);
-  return { security: found?.security, lockedSeconds, problem, check };
+  return { security, lockedSeconds, problem, check };
 }
