@@ -7,7 +7,7 @@ import {
   type ReactNode,
   type RefObject,
 } from 'react';
-import { StyleSheet, View, type PointerEvent, type ViewProps } from 'react-native';
+import { Platform, StyleSheet, View, type PointerEvent, type ViewProps } from 'react-native';
 
 import { NO_AIDS, type Point } from '@/services/touch/fingers';
 import { pressedLook } from '@/theme';
@@ -17,7 +17,8 @@ import { HoldFill } from './HoldFill';
 import { CurrentSurface, type SurfaceTarget } from './TouchSurface';
 
 const MOUSE = 'mouse';
-const ACTIONS = [{ name: 'activate' }];
+// iOS has its own tap, and would read this out on every tile as an extra action.
+const ACTIONS = Platform.select({ android: [{ name: 'activate' }] });
 
 const CurrentScrollFrame = createContext<RefObject<View | null> | null>(null);
 

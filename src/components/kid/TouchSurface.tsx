@@ -1,3 +1,4 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { createContext, useEffect, useState, type ReactNode } from 'react';
 import { View, type GestureResponderEvent, type ViewProps } from 'react-native';
 
@@ -15,6 +16,8 @@ export interface SurfaceTarget extends TouchTarget {
 export interface Surface {
   fingers: Fingers;
   add(target: SurfaceTarget): () => void;
+  /** Lets its targets be found by their place, until the returned function is called. */
+  show(): () => void;
   /** A target says that the touch now on its way up to the surface has passed through it. */
   passThrough(target: SurfaceTarget): void;
   handlers: Pick<ViewProps, 'onTouchStart' | 'onTouchMove' | 'onTouchEnd' | 'onTouchCancel'>;
@@ -32,10 +35,18 @@ const changedIn = ({ nativeEvent }: GestureResponderEvent): (Point & { id: strin
 const idsDownIn = ({ nativeEvent }: GestureResponderEvent): string[] =>
   Array.from(nativeEvent.touches, (touch) => touch.identifier);
 
+const targetsOnShow = new Set<Set<SurfaceTarget>>();
+
+// Android sends every later finger to the view under the first, even if that view is on an
+// earlier screen, so only the finger's place tells what it touched.
+const targetAt = (point: Point): SurfaceTarget | undefined =>
+  [...targetsOnShow].flatMap((targets) => [...targets]).find((one) => one.contains(point));
+
 function createSurface(): Surface {
   const fingers = createFingers();
   const targets = new Set<SurfaceTarget>();
   let passedThrough: SurfaceTarget | undefined;
+  let landedTogether = '';
 
   return {
     fingers,
@@ -43,23 +54,37 @@ function createSurface(): Surface {
       targets.add(target);
       return () => targets.delete(target);
     },
+    show() {
+      targetsOnShow.add(targets);
+      return () => targetsOnShow.delete(targets);
+    },
     passThrough: (target) => void (passedThrough ??= target),
     handlers: {
       onTouchStart(event) {
         const down = idsDownIn(event);
         const touched = passedThrough;
         passedThrough = undefined;
+        const landed = changedIn(event);
+        // iOS reports fingers that land together once for each view that they land on.
+        const ids = landed.length > 1 ? landed.map(({ id }) => id).join() : '';
+        if (ids && ids === landedTogether) return;
+        landedTogether = ids;
         fingers.keepOnly(down);
-        for (const touch of changedIn(event)) {
-          // Android sends every later finger to the view under the first, so only its place tells.
-          const target =
-            down.length > 1 ? [...targets].find((one) => one.contains(touch)) : touched;
+        for (const touch of landed) {
+          const target = down.length > 1 ? targetAt(touch) : touched;
           if (target) fingers.down(touch.id, target, touch);
         }
       },
       onTouchMove: (event) => changedIn(event).forEach((touch) => fingers.move(touch.id, touch)),
-      onTouchEnd: (event) => changedIn(event).forEach((touch) => fingers.up(touch.id)),
-      onTouchCancel: () => fingers.keepOnly([]),
+      onTouchEnd(event) {
+        landedTogether = '';
+        changedIn(event).forEach((touch) => fingers.up(touch.id));
+      },
+      // iOS may call off one touch, such as a palm, while the others stay.
+      onTouchCancel(event) {
+        landedTogether = '';
+        fingers.keepOnly(idsDownIn(event));
+      },
     },
   };
 }
@@ -70,6 +95,7 @@ function createSurface(): Surface {
  */
 export function TouchSurface(props: ViewProps): ReactNode {
   const [surface] = useState(createSurface);
+  useFocusEffect(surface.show);
   useEffect(() => () => surface.fingers.keepOnly([]), [surface]);
   return (
     <CurrentSurface value={surface}>
