@@ -12,15 +12,15 @@ export function useTrackerRoute(): 'Tracker' | 'Subscription' {
   const inPlan = usePlan().tracker;
   const [anyLogged, setAnyLogged] = useState(false);
 
+  // Asked with premium too, since a lapse comes to light just after the unlock.
   useFocusEffect(
     useCallback(() => {
-      if (inPlan) return;
       records.look(loggedMonths).then(
         (months) => setAnyLogged(months.length > 0),
         // The Tracker explains a failed read. A paywall would hide it.
         () => setAnyLogged(true),
       );
-    }, [inPlan, records]),
+    }, [records]),
   );
 
   return inPlan || anyLogged ? 'Tracker' : 'Subscription';

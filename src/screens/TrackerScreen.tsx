@@ -9,7 +9,7 @@ import { StyleSheet, type FlatList } from 'react-native';
 import { Averages } from '@/components/tracker/Averages';
 import { CheckInList } from '@/components/tracker/CheckInList';
 import {
-  LapseNotice,
+  ReadOnlyNotice,
   LeftOutNotice,
   SubscriptionButton,
 } from '@/components/tracker/TrackerNotices';
@@ -69,7 +69,7 @@ export default function TrackerScreen(): ReactNode {
         onNearEnd={showEarlier}
         header={
           <>
-            {!inPlan && hasAny && <LapseNotice />}
+            {!inPlan && hasAny && <ReadOnlyNotice />}
             <LeftOutNotice unavailable={unavailable} />
             {hasAny && summary && (
               <Averages summary={summary}>

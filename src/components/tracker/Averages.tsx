@@ -15,6 +15,7 @@ import { MEASURE_COLORS } from './measureColors';
 
 /** The narrowest window in which four averages fit side by side, at the usual text size. */
 const ROOM_FOR_FOUR = 320;
+const ROOM_FOR_LARGE_FIGURES = 360;
 
 /** Up is not always good, so a change has an arrow and no colour. */
 function Change({ by }: { by: number }): ReactNode {
@@ -32,6 +33,7 @@ function Change({ by }: { by: number }): ReactNode {
 
 function Average({ trend, paired }: { trend: Trend; paired: boolean }): ReactNode {
   const { measure, average, days, change } = trend;
+  const isTight = useIsNarrow(ROOM_FOR_LARGE_FIGURES) && !paired;
   return (
     <View
       accessible
@@ -44,7 +46,7 @@ function Average({ trend, paired }: { trend: Trend; paired: boolean }): ReactNod
       ]}
     >
       <Text size="small">{MEASURE_NAMES[measure]}</Text>
-      <Text size="title" bold>
+      <Text size={isTight ? 'large' : 'title'} bold>
         {average === null ? '–' : averageText(average)}
         {average !== null && measure === 'sleepHours' && <Text size="caption">h</Text>}
       </Text>
@@ -81,11 +83,11 @@ export function Averages({
           <Average key={trend.measure} trend={trend} paired={paired} />
         ))}
       </View>
-      {trends.some(({ change }) => change !== null) && (
-        <Text size="caption" tone="quiet">
-          Averages, and the change from {periodBefore(length)}.
-        </Text>
-      )}
+      <Text size="caption" tone="quiet">
+        {trends.some(({ change }) => change !== null)
+          ? `Averages, and the change from ${periodBefore(length)}.`
+          : 'Averages of the days logged.'}
+      </Text>
       {children}
     </Card>
   );

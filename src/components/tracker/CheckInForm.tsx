@@ -23,7 +23,7 @@ import { EntriesField } from './EntriesField';
 import { NotesField } from './NotesField';
 import { RatingField } from './RatingField';
 import { SleepField } from './SleepField';
-import { LapseNotice, SubscriptionButton } from './TrackerNotices';
+import { ReadOnlyNotice, SubscriptionButton } from './TrackerNotices';
 
 export function CheckInForm({ original, defaults, suggestions }: CheckInStart): ReactNode {
   const navigation = useNavigation();
@@ -58,7 +58,7 @@ export function CheckInForm({ original, defaults, suggestions }: CheckInStart): 
         inPlan ? <Button label="Save" busy={saving} onPress={submit} /> : <SubscriptionButton />
       }
     >
-      {!inPlan && <LapseNotice />}
+      {!inPlan && <ReadOnlyNotice />}
       <DayField control={form.control} />
       <Card>
         {RATINGS.map((rating) => (

@@ -16,7 +16,7 @@ export function LeftOutNotice({ unavailable }: Pick<Held, 'unavailable'>): React
   return unavailable ? <Notice warning text={LEFT_OUT[unavailable]} /> : null;
 }
 
-export function LapseNotice(): ReactNode {
+export function ReadOnlyNotice(): ReactNode {
   return (
     <Notice text="Your check-ins are still here to read or delete. Adding or changing one needs a subscription." />
   );
