@@ -9,7 +9,7 @@ import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { useRecord } from '@/hooks/useRecord';
 import { routineRecord } from '@/services/routine/records';
-import { stepsInWords } from '@/services/routine/wording';
+import { counted } from '@/services/text';
 import type { ScreenProps } from '@/types/routes';
 import type { RoutineStep } from '@/types/routine';
 
@@ -38,7 +38,7 @@ export default function CategoriesScreen({ navigation }: ScreenProps<'Categories
             <Row
               key={id}
               label={name}
-              detail={stepsInWords(stepsIn(id).length)}
+              detail={counted(stepsIn(id).length, 'step')}
               leading={<StepBadge color={color} imagePath={stepsIn(id)[0]?.imagePath} />}
               onPress={() => navigation.navigate('CategoryEditor', { categoryId: id })}
             />

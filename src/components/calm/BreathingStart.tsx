@@ -7,7 +7,8 @@ import { View } from 'react-native';
 import { KidButton } from '@/components/kid/KidButton';
 import { KidPress } from '@/components/kid/KidPress';
 import { FittedLabel } from '@/components/ui/FittedLabel';
-import { breathsInWords, CYCLES } from '@/services/calm/breathing';
+import { CYCLES } from '@/services/calm/breathing';
+import { counted } from '@/services/text';
 import { makeStyles, radius, useTheme } from '@/theme';
 
 import { BreathDots } from './BreathingCue';
@@ -41,7 +42,7 @@ export function BreathingStart({ cycles, onCycles, onStart }: Props): ReactNode 
       caption={
         <>
           <View aria-live="polite">
-            <Caption>{breathsInWords(cycles)}</Caption>
+            <Caption>{counted(cycles, 'breath')}</Caption>
           </View>
           <BreathDots cycles={cycles} begun={0} />
         </>

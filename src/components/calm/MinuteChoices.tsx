@@ -5,7 +5,7 @@ import { Circle } from 'react-native-svg';
 import { KidPress } from '@/components/kid/KidPress';
 import { FittedLabel } from '@/components/ui/FittedLabel';
 import { useKidArea } from '@/hooks/useKidArea';
-import { minutesInWords } from '@/services/calm/countdown';
+import { counted } from '@/services/text';
 import { makeStyles, radius, space, useTheme } from '@/theme';
 
 import { Caption } from './CalmStage';
@@ -43,7 +43,7 @@ export function MinuteChoices({ choices, onChoose }: Props): ReactNode {
         {choices.map((minutes) => (
           <KidPress
             key={minutes}
-            label={minutesInWords(minutes)}
+            label={counted(minutes, 'minute')}
             onPress={() => onChoose(minutes)}
             style={[styles.choice, { width: side, height: side }]}
           >

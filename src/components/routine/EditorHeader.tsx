@@ -3,11 +3,11 @@ import Eraser from 'lucide-react-native/icons/eraser';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Tags from 'lucide-react-native/icons/tags';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Choice, Wrap } from '@/components/ui/Chip';
 import { Notice } from '@/components/ui/Notice';
+import { WrapButton } from '@/components/ui/WrapButton';
 import { useBurrow } from '@/hooks/useBurrow';
 import { usePlan } from '@/hooks/usePlan';
 import type { RoutineDay } from '@/hooks/useRoutineDay';
@@ -15,7 +15,6 @@ import { useSave } from '@/hooks/useSave';
 import { weekdayOf } from '@/services/routine/day';
 import { clearTicks } from '@/services/routine/ticks';
 import { WEEK } from '@/services/routine/weekdays';
-import { space } from '@/theme';
 
 /** Which steps the editor lists. A number is a weekday. */
 export type Showing = 'all' | 'today' | number;
@@ -46,18 +45,14 @@ export function EditorHeader({ day, showing, onShow }: Props): ReactNode {
   return (
     <>
       <Wrap>
-        <Button
+        <WrapButton
           label="Ready-made"
-          kind="secondary"
           icon={Sparkles}
-          style={styles.grow}
           onPress={() => navigation.navigate('ReadyRoutines')}
         />
-        <Button
+        <WrapButton
           label="Categories"
-          kind="secondary"
           icon={Tags}
-          style={styles.grow}
           onPress={() => navigation.navigate('Categories')}
         />
       </Wrap>
@@ -94,5 +89,3 @@ export function EditorHeader({ day, showing, onShow }: Props): ReactNode {
     </>
   );
 }
-
-const styles = StyleSheet.create({ grow: { flexGrow: 1, paddingHorizontal: space.xs } });

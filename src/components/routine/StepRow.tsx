@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Chip, Wrap } from '@/components/ui/Chip';
 import { Row } from '@/components/ui/Row';
-import { usePageWidth } from '@/hooks/usePageWidth';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { usePlan } from '@/hooks/usePlan';
 import type { RoutineDay } from '@/hooks/useRoutineDay';
 import { useSave } from '@/hooks/useSave';
@@ -33,7 +33,7 @@ interface Props {
 export const StepRow = memo(function StepRow({ step, day, readOnly, forToday }: Props): ReactNode {
   const navigation = useNavigation();
   const { colors, fontScale } = useTheme();
-  const hasRoomForBadge = usePageWidth() / fontScale >= NARROWEST_WITH_BADGE;
+  const hasRoomForBadge = !useIsNarrow(NARROWEST_WITH_BADGE);
   const plan = usePlan();
   const save = useSave();
   const { categories } = day.routine;

@@ -9,7 +9,8 @@ import { FittedLabel } from '@/components/ui/FittedLabel';
 import { useBurrow } from '@/hooks/useBurrow';
 import { useTimerOf } from '@/hooks/useCountdown';
 import { useSettings } from '@/hooks/useRecord';
-import { isOver, minutesInWords } from '@/services/calm/countdown';
+import { isOver } from '@/services/calm/countdown';
+import { counted } from '@/services/text';
 import { makeStyles, space, useTheme } from '@/theme';
 import type { RoutineStep } from '@/types/routine';
 
@@ -53,13 +54,13 @@ export function TimerButton({ step, side, minutes }: Props & { minutes: number }
   return (
     <KidPress
       label={`${underWay ? 'Show' : 'Start'} timer for ${step.label}`}
-      accessibilityHint={minutesInWords(minutes)}
+      accessibilityHint={counted(minutes, 'minute')}
       onPress={open}
       style={styles.tool}
     >
       {underWay ? (
-        <CountdownRing countdown={countdown} size={side * 0.7}>
-          <Timer color={colors.primary} size={side * 0.35} />
+        <CountdownRing countdown={countdown} size={side * 0.62}>
+          <Timer color={colors.primary} size={side * 0.32} />
         </CountdownRing>
       ) : (
         <Timer color={colors.primary} size={side / 2} />

@@ -35,7 +35,3 @@ export function poseAt(spentMs: number): Pose {
   if (phase === 2) return { x: 1, y: along, fullness: 1 - eased };
   return { x: 1 - along, y: 1, fullness: 0 };
 }
-
-export function breathsInWords(cycles: number): string {
-  return cycles === 1 ? '1 breath' : `${cycles} breaths`;
-}

@@ -40,7 +40,3 @@ export const isOver = ({ leftMs }: Countdown): boolean => leftMs === 0;
 export function clockFace(seconds: number): string {
   return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 }
-
-export function minutesInWords(minutes: number): string {
-  return minutes === 1 ? '1 minute' : `${minutes} minutes`;
-}

@@ -9,10 +9,6 @@ export function timeInWords(time: string, uses24HourClock: boolean): string {
   return `${hour % 12 || 12}${time.slice(2)}\u00A0${hour < 12 ? 'am' : 'pm'}`;
 }
 
-export function stepsInWords(count: number): string {
-  return count === 1 ? '1 step' : `${count || 'No'} steps`;
-}
-
 export function dotted(...parts: (string | null | undefined | false)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
