@@ -13,7 +13,7 @@ export default function AboutScreen(): ReactNode {
       <EmptyState
         picture="mascot"
         title={`Dayburrow ${version}`}
-        message="A home helper, not a medical device. It is made with the work of these people."
+        message="A home helper, not a medical device."
       />
       <Passages passages={CREDITS} />
     </Screen>

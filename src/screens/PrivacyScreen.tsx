@@ -19,7 +19,7 @@ export default function PrivacyScreen({ navigation }: ScreenProps<'Privacy'>): R
       <Card flush>
         <Toggle
           label="Diagnostics"
-          detail="Keeps a short log of errors, with no names or words in it. Nothing is sent. Turning this off deletes the log."
+          detail="A short log of errors, with no names or words. It is never sent. Off deletes it."
           value={keepsLog}
           onChange={setKeepsLog}
         />

@@ -143,14 +143,14 @@ describe('biometrics', () => {
   test('can be tried again', async () => {
     const phone = await openWithBiometrics({ passesBiometrics: false });
     phone.world.passesBiometrics = true;
-    await tap('Use face or fingerprint');
+    await tap('Face or finger');
     expect(isUnlocked()).toBe(true);
   });
 
   test('fall back to the PIN once the device has none', async () => {
     const phone = await openWithBiometrics({ enrolled: 'none' });
     expect(phone.world.biometricPrompts).toBe(0);
-    expect([hasControl('OK'), hasControl('Use face or fingerprint')]).toEqual([true, false]);
+    expect([hasControl('OK'), hasControl('Face or finger')]).toEqual([true, false]);
   });
 
   test('do not cut a lockout short', async () => {

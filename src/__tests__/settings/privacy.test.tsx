@@ -52,7 +52,7 @@ async function askToDelete(action) {
 test.each(['demo', 'premium'])('a %s family can delete its tracker data alone', async (family) => {
   const phone = await launchApp({ family, before: liveIn });
   await askToDelete('Delete tracker data');
-  await tap('Delete check-ins');
+  await tap('Delete them');
   expect(screen.getByRole('alert')).toHaveTextContent('The tracker data is deleted.');
   expect(phone.disk.everything()).not.toMatch(new RegExp(`${NOTE}|check-ins`));
   expect(phone.disk.everything()).toContain(LABEL);
@@ -129,7 +129,7 @@ test('a deletion that fails says so', async () => {
   const phone = await launchApp({ family: 'demo', before: liveIn });
   await askToDelete('Delete tracker data');
   phone.disk.beforeWrite = () => Promise.reject(new Error('EIO'));
-  await tap('Delete check-ins');
+  await tap('Delete them');
   expect(screen.getByRole('alert')).toHaveTextContent(/Not everything could be deleted/);
 });
 

@@ -1,5 +1,6 @@
 import ScanFace from 'lucide-react-native/icons/scan-face';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { useBurrow } from '@/hooks/useBurrow';
@@ -20,9 +21,9 @@ interface Props {
 export function AskPin({ note, allowBiometrics, onPass }: Props): ReactNode {
   const { biometrics } = useBurrow().device;
   const { security, lockedSeconds, problem, check } = usePinCheck(onPass);
+  const isLockedOut = lockedSeconds > 0;
   const isEnrolled = useEnrolled();
-  const canScan =
-    !!allowBiometrics && !!isEnrolled && !!security?.biometricEnabled && lockedSeconds === 0;
+  const canScan = !!allowBiometrics && !!isEnrolled && !!security?.biometricEnabled && !isLockedOut;
 
   async function scan(): Promise<void> {
     if (await biometrics.scan('Unlock parent mode').catch(() => false)) onPass();
@@ -32,19 +33,21 @@ export function AskPin({ note, allowBiometrics, onPass }: Props): ReactNode {
   const offerScan = useEffectEvent(() => canScan && void scan());
   useEffect(() => void (hasBeenRead && offerScan()), [hasBeenRead]);
 
+  useEffect(() => {
+    if (isLockedOut) AccessibilityInfo.announceForAccessibility('Too many tries. Wait a minute.');
+  }, [isLockedOut]);
+
   if (security === null) return <LostPin onSaved={onPass} />;
   return (
-    <>
-      <PinPad
-        prompt="Enter your PIN"
-        note={note}
-        disabled={lockedSeconds > 0}
-        problem={lockedSeconds > 0 ? `Too many tries. Try again in ${lockedSeconds} s.` : problem}
-        onEnter={check}
-      />
-      {canScan && (
-        <Button label="Use face or fingerprint" kind="plain" icon={ScanFace} onPress={scan} />
-      )}
-    </>
+    <PinPad
+      prompt="Enter your PIN"
+      note={note}
+      disabled={isLockedOut}
+      problem={isLockedOut ? `Too many tries. Try again in ${lockedSeconds} s.` : problem}
+      otherWay={
+        canScan && <Button label="Face or finger" kind="plain" icon={ScanFace} onPress={scan} />
+      }
+      onEnter={check}
+    />
   );
 }

@@ -21,10 +21,12 @@ interface Props {
   note?: string;
   problem?: string | null;
   disabled?: boolean;
+  /** A button that gets in without the PIN. */
+  otherWay?: ReactNode;
   onEnter(pin: string): void;
 }
 
-export function PinPad({ prompt, note, problem, disabled, onEnter }: Props): ReactNode {
+export function PinPad({ prompt, note, problem, disabled, otherWay, onEnter }: Props): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
   const { sideways, tablet, button } = useKidArea();
@@ -57,13 +59,15 @@ export function PinPad({ prompt, note, problem, disabled, onEnter }: Props): Rea
         </View>
         <Text
           role={problem ? 'alert' : undefined}
-          aria-live="polite"
+          // A screen reader would otherwise read out every second of a lockout.
+          aria-live={disabled ? 'off' : 'polite'}
           size="small"
           tone="danger"
           centered
         >
           {problem ?? ' '}
         </Text>
+        {beside && otherWay}
       </View>
       <View style={[styles.keys, beside && styles.half]}>
         {ROWS.map((row) => (
@@ -98,6 +102,7 @@ export function PinPad({ prompt, note, problem, disabled, onEnter }: Props): Rea
           </View>
         ))}
       </View>
+      {!beside && otherWay}
     </View>
   );
 }

@@ -3,7 +3,9 @@ import type { ReactNode } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import { Button } from '@/components/ui/Button';
+import { Wrap } from '@/components/ui/Chip';
 import { Notice } from '@/components/ui/Notice';
+import { WrapButton } from '@/components/ui/WrapButton';
 import { useBurrow, useBurrowState } from '@/hooks/useBurrow';
 import { useDeviceAnswer } from '@/hooks/useDeviceAnswer';
 import { dismissNotices, readNotices, type Trouble } from '@/services/records/troubles';
@@ -44,12 +46,22 @@ export function DamageNotices(): ReactNode {
       )}
       {!!notices?.length && (
         <Notice warning text={troubles.has('lost') ? TROUBLES.lost : TROUBLES.mended}>
-          {troubles.has('lost') ? (
-            <Button label="Restore a backup" onPress={() => navigation.navigate('Restore')} />
-          ) : (
-            <Button label="Save a backup" onPress={() => navigation.navigate('Backup')} />
-          )}
-          <Button label="Dismiss" kind="plain" onPress={dismiss} />
+          <Wrap>
+            {troubles.has('lost') ? (
+              <WrapButton
+                label="Restore a backup"
+                kind="primary"
+                onPress={() => navigation.navigate('Restore')}
+              />
+            ) : (
+              <WrapButton
+                label="Save a backup"
+                kind="primary"
+                onPress={() => navigation.navigate('Backup')}
+              />
+            )}
+            <WrapButton label="Dismiss" kind="plain" onPress={dismiss} />
+          </Wrap>
         </Notice>
       )}
     </>

@@ -6,7 +6,7 @@ import type { Passage } from '@/services/legal/Passage';
 import { space } from '@/theme';
 
 export function Passages({ passages }: { passages: Passage[] }): ReactNode {
-  return passages.map(({ heading, paragraphs }) => (
+  return passages.map(({ heading, paragraphs, smallPrint }) => (
     <Card key={heading} style={{ gap: space.sm }}>
       <Text role="heading" aria-level={2} bold>
         {heading}
@@ -16,6 +16,11 @@ export function Passages({ passages }: { passages: Passage[] }): ReactNode {
           {paragraph}
         </Text>
       ))}
+      {!!smallPrint && (
+        <Text size="caption" tone="quiet">
+          {smallPrint}
+        </Text>
+      )}
     </Card>
   ));
 }

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { Button } from '@/components/ui/Button';
+import { Wrap } from '@/components/ui/Chip';
 import { Notice } from '@/components/ui/Notice';
+import { WrapButton } from '@/components/ui/WrapButton';
 import { useBurrowState } from '@/hooks/useBurrow';
 import { usePlan } from '@/hooks/usePlan';
 import { useRecord } from '@/hooks/useRecord';
@@ -22,8 +23,16 @@ export function LapseNotice(): ReactNode {
   if (premium || !(hasLapsed || isPaused)) return null;
   return (
     <Notice warning text={isPaused ? UNCONFIRMED : `Premium has ended. ${KEPT_AFTER_LAPSE}`}>
-      <Button label="See subscription" onPress={() => navigation.navigate('Subscription')} />
-      {!isPaused && <Button label="Not now" kind="plain" onPress={() => save(acknowledgeLapse)} />}
+      <Wrap>
+        <WrapButton
+          label="See subscription"
+          kind="primary"
+          onPress={() => navigation.navigate('Subscription')}
+        />
+        {!isPaused && (
+          <WrapButton label="Not now" kind="plain" onPress={() => save(acknowledgeLapse)} />
+        )}
+      </Wrap>
     </Notice>
   );
 }

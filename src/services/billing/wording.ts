@@ -7,7 +7,7 @@ export const RENEWAL =
   'Your store account is charged when you confirm. The subscription renews by itself unless you cancel at least 24 hours before the period ends. Cancel at any time in your store account, and premium lasts until the end of the period you paid for.';
 
 export const UNCONFIRMED =
-  'Your subscription has not been checked for over 30 days, so premium is paused. Nothing has been deleted. Connect to the internet, then restore it.';
+  'Your subscription has not been checked for over 30 days, so premium is paused. Nothing has been deleted. Go online, then tap Restore under Subscription.';
 
 /** What to tell the parent. Null where they cancelled, which needs no telling. */
 export function explainStoreFailure(error: unknown): string | null {

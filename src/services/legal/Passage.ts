@@ -2,4 +2,5 @@
 export interface Passage {
   heading: string;
   paragraphs: string[];
+  smallPrint?: string;
 }

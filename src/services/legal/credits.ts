@@ -1,12 +1,14 @@
 import type { Passage } from './Passage';
 
+/** Each address has a zero-width space where it may break on a narrow screen. */
 export const CREDITS: Passage[] = [
   {
     heading: 'Pictures',
     paragraphs: [
-      'Most library pictures are by OpenMoji (openmoji.org), cropped and converted for this app. They are shared, changes included, under the Creative Commons licence CC BY-SA 4.0 (creativecommons.org).',
+      'Most library pictures are by OpenMoji (openmoji.org), cropped and converted for this app. They are shared, changes included, under the Creative Commons licence CC BY-SA 4.0.',
       'The rabbit and the other drawings were made for Dayburrow.',
     ],
+    smallPrint: 'creativecommons.org/\u200Blicenses/by-sa/4.0',
   },
   {
     heading: 'Fonts',
@@ -22,6 +24,7 @@ export const CREDITS: Passage[] = [
     paragraphs: [
       'The core words are Project Core’s Universal Core vocabulary, by the Center for Literacy and Disability Studies at the University of North Carolina, used under CC BY 4.0. The layout and the choice of pictures are this app’s own.',
     ],
+    smallPrint: 'creativecommons.org/\u200Blicenses/by/4.0',
   },
   {
     heading: 'Icons and code',

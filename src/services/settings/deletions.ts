@@ -15,7 +15,7 @@ export const DELETIONS = {
     detail: 'Every check-in, with its tags and notes',
     question: 'Delete every check-in?',
     warning: 'Boards and the routine stay. This cannot be undone.',
-    confirmLabel: 'Delete check-ins',
+    confirmLabel: 'Delete them',
     done: 'The tracker data is deleted.',
   },
   everything: {
@@ -23,7 +23,7 @@ export const DELETIONS = {
     detail: 'The profile, boards, routine and check-ins',
     question: 'Delete everything?',
     warning:
-      'The profile, boards, photos, voice clips, routine and check-ins all go. Your PIN and subscription stay. This cannot be undone.',
+      'The profile, boards, photos, clips, routine and check-ins go for good. Your PIN and subscription stay.',
     confirmLabel: 'Delete everything',
     done: 'All content is deleted.',
   },

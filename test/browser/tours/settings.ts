@@ -17,6 +17,9 @@ export const parentLock: Tour = async (app, scene) => {
   await app.unlock();
   await app.control('Boards').waitFor();
   await scene('parent-home');
+  await app.page.setViewportSize({ width: 320, height: 568 });
+  await scrollTo(app, 'Subscription');
+  await scene('parent-home-lower');
   app.page.once('dialog', (prompt) => prompt.accept());
   await app.tap('Settings', 'Biometric unlock', 'Change PIN');
   await scene('change-pin');
@@ -27,6 +30,11 @@ export const parentLock: Tour = async (app, scene) => {
   await scene('unlock');
   for (let tries = 0; tries < 4; tries++) await app.enterPin('0000');
   await scene('unlock-locked-out');
+  await app.page.evaluate(() => localStorage.removeItem('demo.parent-security'));
+  await app.tap('Back');
+  await app.control('Grown-ups').press('Enter');
+  await app.tap('Choose a new PIN');
+  await scene('unlock-lost-pin');
 };
 
 export const parentNotices: Tour = async (app, scene) => {
@@ -69,6 +77,8 @@ export const settings: Tour = async (app, scene) => {
   await app.tap('Back', ...Array(10).fill('Volume cap: less'));
   await scrollTo(app, /^Volume cap$/);
   await scene('settings-sound-silent');
+  await app.tap('Back', 'Back');
+  await scene('parent-home-silent');
 };
 
 export const settingsReading: Tour = async (app, scene) => {
