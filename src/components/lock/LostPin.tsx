@@ -20,16 +20,18 @@ export function LostPin({ onSaved }: { onSaved(): void }): ReactNode {
 
   if (isOwner) return <ChoosePin onSaved={onSaved} />;
   return (
-    <EmptyState
-      picture="mascot-puzzled"
-      title="This device has lost the PIN"
-      message="Everything else is safe. Unlock with this device’s own screen lock to choose a new one."
-    >
-      <Button
-        label="Choose a new PIN"
-        onPress={() => outing(proveOwner).then(setIsOwner, () => setIsOwner(false))}
-      />
+    <>
       {isOwner === false && <Notice warning text="The device was not unlocked. Try again." />}
-    </EmptyState>
+      <EmptyState
+        picture="mascot-puzzled"
+        title="This device has lost the PIN"
+        message="Everything else is safe. Unlock with this device’s own screen lock to choose a new one."
+      >
+        <Button
+          label="Choose a new PIN"
+          onPress={() => outing(proveOwner).then(setIsOwner, () => setIsOwner(false))}
+        />
+      </EmptyState>
+    </>
   );
 }
