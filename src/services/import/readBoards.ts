@@ -28,6 +28,12 @@ export interface BoardSet {
   release(): Promise<void>;
 }
 
+/** A child who cannot read tells tabs apart by their pictures, so the usual one comes last. */
+function tabPicture({ board, tiles }: FilledBoard): string {
+  const named = [board.name, ...tiles.map(({ label }) => label)].find(surePicture);
+  return surePicture(named ?? '') ?? libraryPath('home-talk');
+}
+
 async function readSet(document: PickedDocument, arrivals: Arrivals, job: Job): Promise<BoardSet> {
   const file = await openBoardFile(document, job);
   const bringMedia = mediaFrom(file, arrivals);
@@ -55,7 +61,7 @@ async function readSet(document: PickedDocument, arrivals: Arrivals, job: Job): 
   const { root, ...linking } = linkBoards([first, ...others], file);
   const setId = others.length > 0 ? newId() : null;
   function inSet({ board, tiles }: Converted): FilledBoard {
-    const imagePath = surePicture(board.name) ?? libraryPath('home-talk');
+    const imagePath = tabPicture({ board, tiles });
     return { board: { ...board, setId, imagePath, inTabs: board === root.board }, tiles };
   }
 
