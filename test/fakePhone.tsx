@@ -1,4 +1,5 @@
 import { createHash, randomBytes } from 'node:crypto';
+import { useEffect, useMemo, useRef } from 'react';
 import { TextInput } from 'react-native';
 
 import type { Device, Presence, Recorder } from '@/services/device/Device';
@@ -79,6 +80,23 @@ export function createFakePhone(system: string = 'ios') {
     stop: () => stopRecording(),
   };
 
+  // As on a phone, a recorder is released with its component, and then gives no clip.
+  function useRecorder(): Recorder {
+    const released = useRef(false);
+    useEffect(() => () => void (released.current = true), []);
+    return useMemo(
+      () => ({
+        stop: recorder.stop,
+        async record(maxSeconds, onStart) {
+          const uri = await recorder.record(maxSeconds, onStart);
+          if (released.current) throw new Error('The recorder was released');
+          return uri;
+        },
+      }),
+      [],
+    );
+  }
+
   const scan = async () => ++world.biometricPrompts > 0 && world.passesBiometrics;
 
   const device: Device = {
@@ -90,7 +108,7 @@ export function createFakePhone(system: string = 'ios') {
     billing,
     microphone: {
       askPermission: () => prompt(() => world.allowsMicrophone),
-      useRecorder: () => recorder,
+      useRecorder,
     },
     camera: {
       askPermission: async () => world.allowsCamera || prompt(() => false),

@@ -1,5 +1,6 @@
-import { useLayoutEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
+import type { Recorder } from '@/services/device/Device';
 import { receiveClip } from '@/services/media/inbox';
 
 import { useBurrow } from './useBurrow';
@@ -22,7 +23,6 @@ export interface ClipRecorder {
 
 export function useClipRecorder(field: PathField): ClipRecorder {
   const { device, store, voice, unlockWatch, noteFault } = useBurrow();
-  const recorder = device.microphone.useRecorder();
   const outing = useOuting();
   const { replace, receive } = useMediaField(field);
   const [startedAt, setStartedAt] = useState<number | null>(null);
@@ -30,10 +30,9 @@ export function useClipRecorder(field: PathField): ClipRecorder {
   const take = useRef<AbortController>(null);
 
   const stop = (): void => take.current?.abort();
-  // A layout effect, so that the recorder is stopped before it is released.
-  useLayoutEffect(() => stop, []);
+  useEffect(() => stop, []);
 
-  async function listen(stopped: AbortSignal): Promise<string> {
+  async function listen(recorder: Recorder, stopped: AbortSignal): Promise<string> {
     const stopWatching = device.system.onPresence((now) => now === 'background' && stop());
     const end = (): void => recorder.stop();
     voice.silence();
@@ -55,8 +54,10 @@ export function useClipRecorder(field: PathField): ClipRecorder {
     const stopped = take.current.signal;
     const allowed = await outing(() => device.microphone.askPermission());
     setTrouble(allowed ? null : 'denied');
-    if (!allowed || stopped.aborted || !store.getState().unlocked) return null;
-    const path = await receiveClip(device, await unlockWatch.whileBusy(() => listen(stopped)));
+    const { recorder, unlocked } = store.getState();
+    if (!allowed || stopped.aborted || !unlocked || !recorder) return null;
+    const uri = await unlockWatch.whileBusy(() => listen(recorder, stopped));
+    const path = await receiveClip(device, uri);
     if (!path) setTrouble('empty');
     return path;
   }

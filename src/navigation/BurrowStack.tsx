@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 
+import { RecorderHost } from '@/components/media/RecorderHost';
 import { useBurrowState } from '@/hooks/useBurrow';
 import type { BurrowState } from '@/store/types';
 import { useTheme } from '@/theme';
@@ -39,6 +40,7 @@ export function BurrowStack(): ReactNode {
           ))}
         </Stack.Group>
       </Stack.Navigator>
+      <RecorderHost />
     </NavigationContainer>
   );
 }

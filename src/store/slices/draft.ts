@@ -1,3 +1,4 @@
+import type { Recorder } from '@/services/device/Device';
 import { draftRecord } from '@/services/family/records';
 import type { Draft } from '@/types/family';
 
@@ -11,6 +12,8 @@ export interface DraftSlice {
   /** The draft in memory, or else the one that was parked before the app last ended. */
   findDraft(): Promise<Draft | null>;
   dropDraft(): Promise<void>;
+  /** There whenever a form is open or waiting. */
+  recorder: Recorder | null;
   /** Notes a photo or clip that is on its way into the form, and how to hurry it. */
   expectMedia(arrival: Promise<void>, hurry?: () => void): Promise<void>;
   /** Ends any recording, and resolves once the form holds all that was on its way. */
@@ -28,6 +31,7 @@ export const draftSlice: Slice<DraftSlice> =
 
     return {
       draft: null,
+      recorder: null,
       keepDraft: (draft) => set({ draft }),
       async parkDraft() {
         const { draft } = get();
