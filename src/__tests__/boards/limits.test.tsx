@@ -94,3 +94,16 @@ test('a form begun with Premium cannot pass a limit once Premium has ended', asy
   expect(screen.getByText(/needs Premium/)).toBeOnTheScreen();
   expect(await phone.saved(boardsRecord)).toHaveLength(5);
 });
+
+test('a half-changed tile that has become read-only does not reopen at every unlock', async () => {
+  const phone = await openBoards({ family: 'premium' });
+  await tap('Feelings', 'happy', 'Hide for now');
+  await setPresence(phone, 'background');
+  phone.billing.account = ACCOUNTS.unsubscribed;
+  await setPresence(phone, 'active');
+  await unlock();
+  expect(screen.getByText(/This tile is read-only/)).toBeOnTheScreen();
+  await tap('Back', 'Back', 'Back', 'Back to Kid mode');
+  await unlock();
+  expect(hasControl('Back to Kid mode')).toBe(true);
+});

@@ -34,6 +34,15 @@ test('a photo or clip that is replaced or removed is deleted', async () => {
   expect(photosAndClips(phone)).toEqual([]);
 });
 
+test('a stray tap on another picture does not lose the photo just taken', async () => {
+  const phone = await startTile();
+  await tap('Take photo', 'Picture: none', 'Picture: your photo', 'Save');
+  expect(photosAndClips(phone)).toEqual(['media: a photo, squared']);
+  phone.world.photo = 'a worse photo';
+  await tap('Bobo', 'Take photo', 'Picture: as saved', 'Save');
+  expect(photosAndClips(phone)).toEqual(['media: a photo, squared']);
+});
+
 test.each([
   ['camera', 'Take photo'],
   ['microphone', 'Record'],

@@ -11,7 +11,7 @@ export function ReadOnlyNotice({ text }: { text: string }): ReactNode {
   const navigation = useNavigation();
   return (
     <Notice text={text}>
-      <Button label="See Premium" onPress={() => navigation.navigate('Subscription')} />
+      <Button label="See Subscription" onPress={() => navigation.navigate('Subscription')} />
     </Notice>
   );
 }

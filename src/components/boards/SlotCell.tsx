@@ -57,7 +57,9 @@ export const SlotCell = memo(function SlotCell({
       >
         {marked && <View style={[styles.ring, { borderRadius: borderRadius + RING }]} />}
         {tile ? (
-          <TileFace tile={tile.hidden ? { ...tile, color: HIDDEN_FILL } : tile} {...size} />
+          <View style={styles.face}>
+            <TileFace tile={tile.hidden ? { ...tile, color: HIDDEN_FILL } : tile} {...size} />
+          </View>
         ) : (
           <Plus color={colors.quiet} size={20} />
         )}
@@ -74,6 +76,8 @@ export const SlotCell = memo(function SlotCell({
 
 const useStyles = makeStyles(({ colors, edge }) => ({
   gap: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.gap },
+  // A mouse would otherwise pick up the picture in place of the tile.
+  face: { pointerEvents: 'none' },
   open: { borderWidth: edge, borderStyle: 'dashed', borderColor: colors.outline },
   ring: { position: 'absolute', inset: -RING, borderWidth: 4, borderColor: colors.primary },
   badge: {

@@ -1,4 +1,5 @@
-import Check from 'lucide-react-native/icons/check';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import {
   get,
@@ -11,9 +12,16 @@ import { Pressable, StyleSheet } from 'react-native';
 
 import { Wrap } from '@/components/ui/Chip';
 import { Labelled } from '@/components/ui/Field';
+import { Text } from '@/components/ui/Text';
 import { tileColors } from '@/services/talk/tileColors';
 import { WORD_CLASSES } from '@/services/talk/wordClasses';
-import { pressedLook, radius, target } from '@/theme';
+import { pressedLook, radius, space, target, useTheme } from '@/theme';
+
+interface Swatch {
+  fill: string;
+  label: string;
+  spoken?: string;
+}
 
 interface Props<Values extends FieldValues> {
   control: Control<Values>;
@@ -28,36 +36,47 @@ export function ColorField<Values extends FieldValues>({
   name,
   huesOnly,
 }: Props<Values>): ReactNode {
+  const { highContrast } = useTheme();
   const { field, formState } = useController({ control, name });
-  const names = new Map<string, string>(
-    Object.values(WORD_CLASSES).map(({ fill, hue, name }) => [
-      fill,
-      huesOnly ? hue : `${hue}: ${name.toLowerCase()}`,
-    ]),
-  );
   const chosen = String(field.value).toUpperCase();
   const saved = String(get(formState.defaultValues, name, chosen)).toUpperCase();
-  if (!names.has(saved)) names.set(saved, 'Its own colour');
+  const colors = Object.values(WORD_CLASSES).map(({ fill, hue, name }): Swatch => ({
+    fill,
+    label: huesOnly ? hue : name,
+    spoken: huesOnly ? hue : `${hue}: ${name.toLowerCase()}`,
+  }));
+  if (!colors.some(({ fill }) => fill === saved))
+    colors.push({ fill: saved, label: 'Its own colour' });
 
   return (
-    <Labelled label="Colour" hint={names.get(chosen)}>
+    <Labelled
+      label="Colour"
+      hint={huesOnly ? undefined : 'A colour for each kind of word helps your child to find it.'}
+    >
       <Wrap role="radiogroup" aria-label="Colour">
-        {[...names].map(([fill, label]) => {
-          const { border, text } = tileColors(fill, false);
+        {colors.map(({ fill, label, spoken }) => {
+          const look = tileColors(fill, highContrast);
           return (
             <Pressable
               key={fill}
               role="radio"
-              aria-label={label}
+              aria-label={spoken ?? label}
               aria-checked={fill === chosen}
               onPress={() => field.onChange(fill)}
               style={({ pressed }) => [
                 styles.swatch,
-                { backgroundColor: fill, borderColor: border },
+                { backgroundColor: look.fill, borderColor: look.border },
                 pressed && pressedLook,
               ]}
             >
-              {fill === chosen && <Check color={text} size={24} strokeWidth={3} />}
+              {fill === chosen ? (
+                <CircleCheck color={look.fill} fill={look.text} size={22} />
+              ) : (
+                <Circle color={look.text} size={22} strokeWidth={1} />
+              )}
+              <Text size="small" style={{ color: look.text, flexShrink: 1 }}>
+                {label}
+              </Text>
             </Pressable>
           );
         })}
@@ -67,14 +86,15 @@ export function ColorField<Values extends FieldValues>({
 }
 
 const styles = StyleSheet.create({
-  // Four to a line at any width.
   swatch: {
-    flexBasis: '21%',
     flexGrow: 1,
-    maxWidth: '25%',
-    height: target.parent,
+    minWidth: '48%',
+    maxWidth: '100%',
+    minHeight: target.parent,
+    flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'center',
+    gap: space.xs,
+    padding: space.xs,
     borderRadius: radius.md,
     borderWidth: 2,
   },

@@ -15,9 +15,15 @@ import { Labelled } from '@/components/ui/Field';
 import { Text } from '@/components/ui/Text';
 import { usePageWidth } from '@/hooks/usePageWidth';
 import { usePhotoPicker } from '@/hooks/usePhotoPicker';
-import { libraryAsset } from '@/services/pictures/paths';
-import { pictureName, searchPictures, surePicture } from '@/services/pictures/search';
-import { space } from '@/theme';
+import { useSparePhoto } from '@/hooks/useSparePhoto';
+import {
+  pictureName,
+  searchPictures,
+  surePicture,
+  type LibraryPicture,
+} from '@/services/pictures/search';
+import { FOLDERS, isIn } from '@/services/records/folders';
+import { makeStyles, radius, space } from '@/theme';
 
 import { PhotoButtons } from './PhotoButtons';
 import { PictureLibrary } from './PictureLibrary';
@@ -30,7 +36,21 @@ const CARD_INSET = 2 * (space.md + 2);
 const LONGEST_SEARCH = 100;
 
 const nameOf = (path: string): string =>
-  pictureName(path) ?? (libraryAsset(path) === undefined ? 'your photo' : 'current');
+  pictureName(path) ?? (isIn(FOLDERS.inbox, path) ? 'your photo' : 'as saved');
+
+/** The chosen picture is always among them, and choosing one of them leaves it where it is. */
+function onOffer(
+  chosen: string | null,
+  kept: (string | null)[],
+  matches: LibraryPicture[],
+  most: number,
+): LibraryPicture[] {
+  const paths = [...new Set([...kept, ...matches.map(({ path }) => path)])].filter(
+    (path) => path !== null,
+  );
+  if (chosen && !paths.slice(0, most).includes(chosen)) paths.unshift(chosen);
+  return paths.slice(0, most).map((path) => ({ path, name: nameOf(path) }));
+}
 
 interface Props<Values extends FieldValues> {
   control: Control<Values>;
@@ -53,10 +73,12 @@ export function PictureField<Values extends FieldValues>({
   title = 'Picture',
   libraryOnly,
 }: Props<Values>): ReactNode {
+  const styles = useStyles();
   const { field, formState } = useController({ control, name });
   const value: string | null = field.value;
-  const hadPicture = !!get(formState.defaultValues, name);
+  const saved: string | null = get(formState.defaultValues, name, null);
   const picker = usePhotoPicker({ name, value, onChange: field.onChange });
+  const [spare, change] = useSparePhoto({ name, value, onChange: field.onChange });
   const [browsing, setBrowsing] = useState(false);
 
   const room = usePageWidth() - CARD_INSET + space.sm;
@@ -70,7 +92,7 @@ export function PictureField<Values extends FieldValues>({
   const suggested = useRef<string | null | undefined>(sure);
   const follow = useEffectEvent((path: string | null) => {
     if (value !== suggested.current) suggested.current = undefined;
-    if (hadPicture || suggested.current === undefined || path === value) return;
+    if (saved || suggested.current === undefined || path === value) return;
     suggested.current = path;
     picker.replace(path);
   });
@@ -78,25 +100,24 @@ export function PictureField<Values extends FieldValues>({
 
   function choose(path: string | null): void {
     suggested.current = undefined;
-    picker.replace(path);
+    change(path);
     setBrowsing(false);
   }
 
-  const isListed = !value || matches.some(({ path }) => path === value);
-  const pictures = isListed ? matches : [{ path: value, name: nameOf(value) }, ...matches];
+  const pictures = onOffer(value, [spare, saved], matches, count - 1);
   const hint = words ? 'No picture matches that yet.' : 'Pictures appear here as you type.';
 
   return (
     <Labelled label={title}>
       {pictures.length === 0 ? (
-        <View style={{ minHeight: size, justifyContent: 'center' }}>
-          <Text size="small" tone="quiet">
+        <View style={[styles.waiting, { minHeight: size }]}>
+          <Text size="small" tone="quiet" centered>
             {hint}
           </Text>
         </View>
       ) : (
         <Wrap role="radiogroup" aria-label={title}>
-          {[...pictures.slice(0, count - 1), { path: null, name: 'none' }].map((picture) => (
+          {[...pictures, { path: null, name: 'none' }].map((picture) => (
             <PictureOption
               key={picture.path}
               {...picture}
@@ -125,3 +146,14 @@ export function PictureField<Values extends FieldValues>({
     </Labelled>
   );
 }
+
+const useStyles = makeStyles(({ colors, edge }) => ({
+  waiting: {
+    justifyContent: 'center',
+    padding: space.sm,
+    borderRadius: radius.md,
+    borderWidth: edge,
+    borderStyle: 'dashed',
+    borderColor: colors.outline,
+  },
+}));

@@ -4,7 +4,7 @@ import type { Board, Tile } from '@/types/talk';
 import { placeOf } from './slots';
 
 /** A draggable slot is costly to mount, so the editor shows a long board a page at a time. */
-const MOST_SLOTS = 84;
+const MOST_SLOTS = 60;
 const MOST_ROWS = 12;
 
 export interface Slot {
