@@ -40,6 +40,7 @@ export default function BoardScreen({ navigation, route }: ScreenProps<'Board'>)
   return (
     <Screen
       title={board.name}
+      titleLines={1}
       scroll={false}
       action={
         <Button

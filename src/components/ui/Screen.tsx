@@ -12,6 +12,8 @@ import { Text } from './Text';
 
 interface Props {
   title: string;
+  /** 1 for a name that the parent typed, whose long words a second line would break. */
+  titleLines?: 1 | 2;
   children?: ReactNode;
   /** Goes to the screen before, unless given. Null leaves the back button out. */
   onBack?: (() => void) | null;
@@ -26,6 +28,7 @@ interface Props {
 /** A parent screen: a header, a column of cards, and perhaps a footer. */
 export function Screen({
   title,
+  titleLines = 2,
   children,
   onBack,
   action,
@@ -47,7 +50,7 @@ export function Screen({
               onPress={onBack ?? navigation.goBack}
             />
           )}
-          <Text role="heading" size="title" bold numberOfLines={2} style={styles.fill}>
+          <Text role="heading" size="title" bold numberOfLines={titleLines} style={styles.fill}>
             {title}
           </Text>
           {action}
