@@ -45,7 +45,7 @@ export function obf(name: string, rows: Cell[][], more: object = {}) {
       return id;
     }),
   );
-  const grid = { rows: rows.length, columns: rows[0].length, order };
+  const grid = { rows: rows.length, columns: rows[0]?.length, order };
   return { format: 'open-board-0.1', id: name, name, buttons, grid, ...more };
 }
 

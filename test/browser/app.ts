@@ -1,32 +1,15 @@
 import { test as base, expect, type Page } from '@playwright/test';
 
 import { FAMILY_PIN } from '../../dev/families/names';
+import { giveVoice } from '../../scripts/browser/giveVoice';
 import { serveWebBuild } from '../../scripts/browser/serveWebBuild';
 
 export { expect };
 
-/** Runs in the page. Headless Chromium has no voice, so this gives it one and notes all sound. */
+/** Runs in the page, and notes all sound. */
 function listen() {
   const heard = (window.heard = []);
-  const voice = {
-    name: 'Fern',
-    voiceURI: 'Fern',
-    lang: 'en-GB',
-    localService: true,
-    default: true,
-  };
-  window.SpeechSynthesisUtterance = class {};
-  Object.defineProperty(window, 'speechSynthesis', {
-    value: {
-      getVoices: () => [voice],
-      cancel() {},
-      speak(utterance) {
-        heard.push(utterance.text);
-        setTimeout(() => utterance.onstart?.({}));
-        setTimeout(() => utterance.onend?.({}), 50);
-      },
-    },
-  });
+  addEventListener('spoken', ({ detail }) => heard.push(detail));
   const { play } = HTMLMediaElement.prototype;
   HTMLMediaElement.prototype.play = function () {
     const what = this.src.startsWith('blob:') ? 'clip' : 'chime';
@@ -40,6 +23,7 @@ function listen() {
 
 /** The app in a page, as a person uses it. */
 export async function appIn(page: Page, site: string) {
+  await page.addInitScript(giveVoice);
   await page.addInitScript(listen);
 
   const control = (name: string | RegExp) =>
