@@ -21,7 +21,7 @@ describe('finding a picture', () => {
   ])('as %s', async (_, data) => {
     const { tiles, stored } = await importBoards(pictured({ data }));
     expect(tiles[0].imagePath).toMatch(/^media\/\w+\.svg$/);
-    expect(String(stored(tiles[0].imagePath))).toContain('.dot{fill:red}');
+    expect(String(stored(tiles[0].imagePath))).toContain('style="fill:red"');
   });
 
   test.each([

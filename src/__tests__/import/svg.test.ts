@@ -33,8 +33,10 @@ test.each(
 test('a style sheet keeps its plain rules and the colours in them', () => {
   const sheet = `/* a */ .a, #b { fill: #FFF !important; position: fixed } @media print { .a{fill:red} .c{fill:red} }
     .d{clip-path:url("#c")}`;
-  expect(inside(`<defs><style type="text/css">${sheet}</style></defs>${DOT}`)).toBe(
-    `<style>.a{fill:#FFF}#b{fill:#FFF}.d{clip-path:url(#c)}</style><defs></defs>${DOT}`,
+  const shapes = '<rect class="a c"/><rect id="b" class="d" style="fill:blue"/>';
+  expect(inside(`<style type="text/css">${sheet} rect{fill:red}</style>${shapes}`)).toBe(
+    '<rect class="a c" style="fill:#FFF"></rect>' +
+      '<rect id="b" class="d" style="fill:blue;clip-path:url(#c)"></rect>',
   );
 });
 

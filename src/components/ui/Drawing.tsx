@@ -1,6 +1,6 @@
 import { Component, useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { SvgCss } from 'react-native-svg/css';
+import { SvgXml } from 'react-native-svg';
 
 import { useBurrow } from '@/hooks/useBurrow';
 
@@ -38,7 +38,7 @@ export function Drawing({
       style={[box, { overflow: 'hidden', pointerEvents: 'none' }]}
     >
       <BlankOnError>
-        <SvgCss xml={xml} override={box} onError={(error) => noteFault('photo', error)} />
+        <SvgXml xml={xml} override={box} onError={(error) => noteFault('photo', error)} />
       </BlankOnError>
     </View>
   );

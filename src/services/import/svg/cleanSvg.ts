@@ -1,42 +1,33 @@
 import { MB, textOf } from '@/services/transfer/bytes';
 
 import { SHAPES } from './allowed';
+import { inlineRules } from './inlineRules';
 import { parseSvg, type Drawing, type SvgElement } from './parseSvg';
 
 const LARGEST_FILE = 2 * MB;
 const MOST_ELEMENTS = 5000;
 const MOST_RULES = 1000;
+const MOST_MATCHES = 500_000;
 const DEEPEST = 50;
 
 type ById = Map<string | undefined, SvgElement>;
 
-/** True wherever the last part of a selector could mean this element. */
-function mayMatch(selector: string, { name, attributes }: SvgElement): boolean {
-  const [last] = /[.#]?[\w-]+$/.exec(selector) ?? [];
-  const classes = attributes.get('class')?.split(' ') ?? [];
-  return [name, `#${attributes.get('id')}`, ...classes.map((one) => `.${one}`)].includes(
-    last ?? '',
-  );
-}
-
 /** Follows each reference, since a few that loop or multiply can stall or crash a phone. */
-function isQuickToDraw({ root, rules }: Drawing, byId: ById): boolean {
-  const referring = rules.filter(({ style }) => style.includes('url('));
+function isQuickToDraw({ root, rules, elements }: Drawing, byId: ById): boolean {
   let drawn = 0;
 
   function visit(element: SvgElement | string | undefined, depth: number): boolean {
     if (typeof element !== 'object') return true;
     if (++drawn > MOST_ELEMENTS || depth > DEEPEST) return false;
     const { attributes, children } = element;
-    const styles = referring
-      .filter((rule) => mayMatch(rule.selector, element))
-      .map(({ style }) => style);
-    const urls = [...attributes.values(), ...styles].join().matchAll(/url\(#([^)]+)/g);
+    const urls = [...attributes.values()].join().matchAll(/url\(#([^)]+)/g);
     const ids = [attributes.get('href')?.slice(1), ...[...urls].map(([, id]) => id)];
     return [...children, ...ids.map((id) => byId.get(id))].every((next) => visit(next, depth + 1));
   }
 
-  return rules.length <= MOST_RULES && visit(root, 0);
+  return (
+    rules.length <= MOST_RULES && rules.length * elements.length <= MOST_MATCHES && visit(root, 0)
+  );
 }
 
 /** An id that is used twice stays with its first element, so that every renderer agrees. */
@@ -62,7 +53,7 @@ function makeScalable({ attributes }: SvgElement): void {
 const asText = (text: string): string =>
   text.replace(/[&<>]/g, (mark) => String.fromCharCode(mark.charCodeAt(0) + 0xfee0));
 
-function write({ name, attributes, children }: SvgElement, byId: ById, first = ''): string {
+function write({ name, attributes, children }: SvgElement, byId: ById): string {
   // Inkscape's gradients borrow their stops from one another, which only a browser follows.
   const borrows = name.endsWith('Gradient') && children.length === 0;
   const lender = borrows ? byId.get(attributes.get('href')?.slice(1)) : undefined;
@@ -73,7 +64,7 @@ function write({ name, attributes, children }: SvgElement, byId: ById, first = '
     typeof child === 'string' ? asText(child) : write(child, byId),
   );
   const opening = [name, ...[...attributes].map(([key, value]) => `${key}="${value}"`)].join(' ');
-  return `<${opening}>${first}${content.join('')}</${name}>`;
+  return `<${opening}>${content.join('')}</${name}>`;
 }
 
 /**
@@ -85,11 +76,13 @@ export function cleanSvg(bytes: Uint8Array): string | null {
   if (!drawing?.elements.some(({ name }) => SHAPES.has(name))) return null;
   const byId = indexById(drawing.elements);
   if (!isQuickToDraw(drawing, byId)) return null;
+  inlineRules(drawing);
+  // The rules may have added references of their own.
+  if (!isQuickToDraw(drawing, byId)) return null;
 
-  const { root, rules } = drawing;
+  const { root } = drawing;
   makeScalable(root);
   root.attributes.set('xmlns', 'http://www.w3.org/2000/svg');
-  if (rules.reduce((sum, { style }) => sum + style.length, 0) > LARGEST_FILE) return null;
-  const sheet = rules.map(({ selector, style }) => `${selector}{${style}}`).join('');
-  return write(root, byId, sheet && `<style>${sheet}</style>`);
+  const cleaned = write(root, byId);
+  return cleaned.length <= LARGEST_FILE ? cleaned : null;
 }
