@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 
 import { AskPin } from '@/components/lock/AskPin';
-import { Waiting } from '@/components/settings/Waiting';
 import { Screen } from '@/components/ui/Screen';
+import { Waiting } from '@/components/ui/Waiting';
 import { useBurrow } from '@/hooks/useBurrow';
 import { useDeletion } from '@/hooks/useDeletion';
 import { DELETIONS } from '@/services/settings/deletions';

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { DisplayPreview } from '@/components/settings/DisplayPreview';
-import { OptionRow } from '@/components/settings/OptionRow';
 import { Card, Section } from '@/components/ui/Card';
+import { OptionRow } from '@/components/ui/OptionRow';
 import { Screen } from '@/components/ui/Screen';
 import { Stepper } from '@/components/ui/Stepper';
 import { Toggle } from '@/components/ui/Toggle';

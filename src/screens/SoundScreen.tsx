@@ -4,10 +4,10 @@ import Speech from 'lucide-react-native/icons/speech';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { OptionRow } from '@/components/settings/OptionRow';
 import { Button } from '@/components/ui/Button';
 import { Card, Section } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
+import { OptionRow } from '@/components/ui/OptionRow';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Stepper } from '@/components/ui/Stepper';

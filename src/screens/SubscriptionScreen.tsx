@@ -3,16 +3,16 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { LegalRows } from '@/components/settings/LegalRows';
-import { OptionRow } from '@/components/settings/OptionRow';
-import { Waiting } from '@/components/settings/Waiting';
 import { PlanStatus } from '@/components/subscription/PlanStatus';
 import { PremiumPoints } from '@/components/subscription/PremiumPoints';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
+import { OptionRow } from '@/components/ui/OptionRow';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { Waiting } from '@/components/ui/Waiting';
 import { usePaywall } from '@/hooks/usePaywall';
 import { usePlan } from '@/hooks/usePlan';
 import type { Offer } from '@/services/billing/BillingService';

@@ -1,13 +1,13 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { FlatList } from 'react-native';
 
-import { OptionRow } from '@/components/settings/OptionRow';
-import { Waiting } from '@/components/settings/Waiting';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Field } from '@/components/ui/Field';
+import { OptionRow } from '@/components/ui/OptionRow';
 import { pageContent, Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { Waiting } from '@/components/ui/Waiting';
 import { useBurrow } from '@/hooks/useBurrow';
 import { useVoices } from '@/hooks/useDeviceAnswer';
 import { useHeardSetting } from '@/hooks/useHeardSetting';

@@ -1,15 +1,15 @@
 import type { LucideIcon } from 'lucide-react-native';
-import Check from 'lucide-react-native/icons/check';
 import { useState, type ReactNode } from 'react';
 import { FlatList } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Field } from '@/components/ui/Field';
+import { OptionRow } from '@/components/ui/OptionRow';
 import { Row } from '@/components/ui/Row';
 import { pageContent } from '@/components/ui/Screen';
 import { Sheet } from '@/components/ui/Sheet';
 import { tidy } from '@/services/text';
-import { space, useTheme } from '@/theme';
+import { space } from '@/theme';
 import type { Board } from '@/types/talk';
 
 import { BoardPicture } from './BoardPicture';
@@ -28,7 +28,6 @@ interface Props {
 
 /** A row that shows which board is chosen, and opens a list to choose another. */
 export function BoardChoice({ label, icon, boards, none, value, onChange }: Props): ReactNode {
-  const { colors } = useTheme();
   const [search, setSearch] = useState<string | null>(null);
   const chosen = boards.find(({ id }) => id === value) ?? null;
   const wanted = tidy(search ?? '').toLowerCase();
@@ -56,12 +55,10 @@ export function BoardChoice({ label, icon, boards, none, value, onChange }: Prop
             }
             renderItem={({ item: board }) => (
               <Card flush>
-                <Row
-                  role="radio"
-                  aria-checked={board === chosen}
+                <OptionRow
                   label={board?.name ?? none}
                   leading={board && <BoardPicture path={board.imagePath} />}
-                  trailing={board === chosen && <Check color={colors.primary} size={24} />}
+                  selected={board === chosen}
                   onPress={() => choose(board)}
                 />
               </Card>

@@ -31,13 +31,13 @@ export function PlanStatus(): ReactNode {
   const isUnsaved = useBurrowState((state) => !!state.unsavedEntitlement);
   return (
     <Card>
-      <View accessible aria-live="polite" style={styles.status}>
+      <View accessible style={styles.status}>
         <Picture path={libraryPath(premium ? 'mascot' : 'mascot-waiting')} size={64} />
         <View style={styles.words}>
           <Text size="small" tone="quiet">
             Your plan
           </Text>
-          <Text size="large" bold>
+          <Text aria-live="polite" size="large" bold>
             {premium ? 'Premium' : 'Free demo'}
           </Text>
           <Text size="small" tone="quiet">

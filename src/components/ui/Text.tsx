@@ -23,9 +23,9 @@ function LiveText(props: TextProps): ReactNode {
     .filter((part) => typeof part !== 'object')
     .join('')
     .trim();
-  // An alert is news as it appears. Anything else is news when it changes.
+  // An alert or a status is news as it appears. Anything else is news when it changes.
   const isAlert = props.role === 'alert';
-  const last = useRef({ words: isAlert ? '' : words, at: 0 });
+  const last = useRef({ words: isAlert || props.role === 'status' ? '' : words, at: 0 });
   useEffect(() => {
     if (words === last.current.words) return;
     const isCountingDown = isAlert && Math.abs(Date.now() - last.current.at) < TICK_MS;

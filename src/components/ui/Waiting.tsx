@@ -1,16 +1,17 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { Text } from '@/components/ui/Text';
 import { space, target, useTheme } from '@/theme';
+
+import { Text } from './Text';
 
 /** Progress of unknown length. It is as tall as the button whose place it may take. */
 export function Waiting({ label }: { label: string }): ReactNode {
   const { colors } = useTheme();
   return (
-    <View accessible role="progressbar" aria-label={label} aria-live="polite" style={styles.line}>
+    <View accessible role="progressbar" aria-label={label} style={styles.line}>
       <ActivityIndicator aria-hidden color={colors.primary} />
-      <Text tone="quiet" style={styles.label}>{`${label}…`}</Text>
+      <Text role="status" aria-live="polite" tone="quiet" style={styles.label}>{`${label}…`}</Text>
     </View>
   );
 }

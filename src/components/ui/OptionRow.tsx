@@ -2,12 +2,14 @@ import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 
-import { Row } from '@/components/ui/Row';
 import { useTheme } from '@/theme';
+
+import { Row } from './Row';
 
 interface Props {
   label: string;
   detail?: string;
+  leading?: ReactNode;
   selected: boolean;
   onPress(): void;
 }
