@@ -24,7 +24,7 @@ export function Notice({ text, warning, children }: Props): ReactNode {
   return (
     <View style={[styles.notice, warning && styles.warning]}>
       <View style={styles.line}>
-        <Icon color={colors.text} size={20} />
+        <Icon color={colors.text} size={20} style={styles.icon} />
         <Text
           role={warning ? 'alert' : undefined}
           aria-live={warning ? 'polite' : undefined}
@@ -64,5 +64,6 @@ const useStyles = makeStyles(({ colors, edge, highContrast }) => ({
   },
   warning: { backgroundColor: colors.noticeTint },
   line: { flexDirection: 'row', gap: space.sm },
-  text: { flex: 1 },
+  icon: { flexShrink: 0 },
+  text: { flex: 1, minWidth: 0 },
 }));

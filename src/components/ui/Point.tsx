@@ -11,10 +11,14 @@ export function Point({ icon: Icon, children }: { icon: LucideIcon; children: st
   const { colors } = useTheme();
   return (
     <View style={styles.point}>
-      <Icon color={colors.primary} size={22} />
+      <Icon color={colors.primary} size={22} style={styles.icon} />
       <Text style={styles.words}>{children}</Text>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ point: { flexDirection: 'row', gap: 12 }, words: { flex: 1 } });
+const styles = StyleSheet.create({
+  point: { flexDirection: 'row', gap: 12 },
+  icon: { flexShrink: 0 },
+  words: { flex: 1, minWidth: 0 },
+});
