@@ -115,7 +115,7 @@ describe('Add many', () => {
     const phone = await open(PATH, 'demo');
     await review('cat, dog, pig, hen, cow, fox, owl, bee, ant, bat');
     expect(screen.getByText(/free demo holds 20 tiles: “ant”, “bat”/)).toBeOnTheScreen();
-    await tap('See Premium');
+    await tap('See Subscription');
     expect(heading('Subscription')).toBeOnTheScreen();
 
     await tap('Back');

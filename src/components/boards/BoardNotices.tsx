@@ -1,6 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { SubscriptionButton } from '@/components/subscription/SubscriptionButton';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
@@ -8,10 +8,9 @@ import { useBurrow, useBurrowState } from '@/hooks/useBurrow';
 import type { SavedRecord } from '@/services/records/SavedRecord';
 
 export function ReadOnlyNotice({ text }: { text: string }): ReactNode {
-  const navigation = useNavigation();
   return (
     <Notice text={text}>
-      <Button label="See Subscription" onPress={() => navigation.navigate('Subscription')} />
+      <SubscriptionButton />
     </Notice>
   );
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { Button } from '@/components/ui/Button';
+import { SubscriptionButton } from '@/components/subscription/SubscriptionButton';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
@@ -34,7 +34,7 @@ export function ReadOnlyStep({
         </Text>
       </Card>
       <Notice text="This step is kept just as it was. Subscribe to change it and to show it to your child again.">
-        <Button label="See Subscription" onPress={() => navigation.navigate('Subscription')} />
+        <SubscriptionButton />
       </Notice>
       <DeleteStepButton step={step} onDeleted={navigation.goBack} />
     </Screen>

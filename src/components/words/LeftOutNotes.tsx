@@ -1,7 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { Button } from '@/components/ui/Button';
+import { SubscriptionButton } from '@/components/subscription/SubscriptionButton';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { usePlan } from '@/hooks/usePlan';
@@ -9,7 +8,6 @@ import type { LeftOut } from '@/services/words/addMany';
 import { explainLeftOut } from '@/services/words/explainLeftOut';
 
 export function LeftOutNotes({ leftOut }: { leftOut: LeftOut }): ReactNode {
-  const navigation = useNavigation();
   const plan = usePlan();
   const reasons = explainLeftOut(leftOut, plan);
   if (reasons.length === 0) return null;
@@ -23,13 +21,7 @@ export function LeftOutNotes({ leftOut }: { leftOut: LeftOut }): ReactNode {
           {entries}
         </Text>
       ))}
-      {noRoom.length > 0 && !plan.premium && (
-        <Button
-          label="See Premium"
-          kind="secondary"
-          onPress={() => navigation.navigate('Subscription')}
-        />
-      )}
+      {noRoom.length > 0 && !plan.premium && <SubscriptionButton kind="secondary" />}
     </Notice>
   );
 }
