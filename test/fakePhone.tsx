@@ -122,6 +122,7 @@ export function createFakePhone(system: string = 'ios') {
         if (disk.full) throw new Error('ENOSPC: no space left on device');
         return temporary(`${disk.temporary.get(uri)}, squared`)!;
       },
+      shrink: async (_uri, extension) => temporary(`a small ${extension}`)!,
     },
     documents: {
       async pick() {

@@ -46,7 +46,10 @@ function launch({ width = 4000, height = 3000, turned = false, diskFull = false 
     getPendingResultAsync: jest.fn(),
   };
   const camera: Camera = afresh(() => require('@/services/device/phone/camera').camera, {
-    'expo-image-manipulator': { ImageManipulator: { manipulate }, SaveFormat: { JPEG: 'jpeg' } },
+    'expo-image-manipulator': {
+      ImageManipulator: { manipulate },
+      SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
+    },
     'expo-image-picker': picker,
   });
   return { camera, picker, saved, inMemory };
@@ -60,6 +63,18 @@ test.each([
   const { camera, saved, inMemory } = launch(photo);
   expect(await camera.square('file:///cache/new.heic')).toBe('file:///cache/square.jpg');
   expect(saved).toEqual([{ kept, width: side, height: side, format: 'jpeg' }]);
+  expect(inMemory.size).toBe(0);
+});
+
+test.each([
+  ['wide', { width: 3000, height: 1000 }, 'png', { width: 512, height: 171, format: 'png' }],
+  ['turned', { turned: true }, 'jpg', { width: 384, height: 512, format: 'jpeg' }],
+  ['small', { width: 90, height: 40 }, 'jpg', { width: 90, height: 40, format: 'jpeg' }],
+  ['hair-thin', { width: 4000, height: 1 }, 'png', { width: 512, height: 1, format: 'png' }],
+] as const)('a %s picture is shrunk with nothing cut off', async (_kind, picture, as, result) => {
+  const { camera, saved, inMemory } = launch(picture);
+  await camera.shrink('file:///private/inbox/symbol', as);
+  expect(saved).toEqual([{ ...result, kept: undefined }]);
   expect(inMemory.size).toBe(0);
 });
 

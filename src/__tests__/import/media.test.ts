@@ -112,19 +112,21 @@ describe('bitmaps', () => {
   test.each([
     [
       'a photo with EXIF',
+      'jpg',
       () =>
         blank()
           .withExif({ IFD0: { Artist: 'at home' } })
           .jpeg(),
     ],
-    ['a large photo', () => blank(1600, 1200).jpeg()],
-    ['a very large symbol', () => blank(2600, 2600).png()],
-    ['a very large WebP', () => blank(2600, 2600).webp({ lossless: true, effort: 0 })],
-  ])('%s is encoded again, and the original is not kept', async (_, picture) => {
+    ['a large photo', 'jpg', () => blank(1600, 1200).jpeg()],
+    ['a large symbol', 'png', () => blank(2000, 600).png()],
+    ['a large WebP', 'png', () => blank(2000, 600).webp({ lossless: true, effort: 0 })],
+  ])('%s becomes a small %s, and the original is not kept', async (_, extension, picture) => {
     const { phone, tiles, stored } = await importBoards(
       pictured({ data: dataUri(await picture().toBuffer()) }),
     );
-    expect(String(stored(tiles[0].imagePath))).toMatch(/squared$/);
+    expect(tiles[0].imagePath.split('.')[1]).toBe(extension);
+    expect(String(stored(tiles[0].imagePath))).toBe(`a small ${extension}`);
     expect([...filesIn(phone, 'media'), ...filesIn(phone, 'inbox')]).toEqual([tiles[0].imagePath]);
   });
 
@@ -134,7 +136,7 @@ describe('bitmaps', () => {
     huge.writeUInt32BE(30_000, 16);
     huge.writeUInt32BE(30_000, 20);
     const phone = createFakePhone();
-    const decode = jest.spyOn(phone.device.camera, 'square');
+    const decode = jest.spyOn(phone.device.camera, 'shrink');
     for (const bytes of [huge, whole.subarray(0, -20)]) {
       const { tally } = await importBoards(pictured({ data: dataUri(bytes) }), phone);
       expect(tally).toMatchObject({ unusablePictures: 1, pictures: 0 });

@@ -58,6 +58,8 @@ export interface Camera {
   pickInterrupted(): Promise<string | null>;
   /** Re-encodes a photo as a temporary, upright, square JPEG with no metadata. */
   square(uri: string): Promise<string>;
+  /** The same with nothing cropped. As a PNG, a picture stays see-through. */
+  shrink(uri: string, extension: 'jpg' | 'png'): Promise<string>;
 }
 
 export interface KeyValues {

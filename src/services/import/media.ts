@@ -10,8 +10,8 @@ import { cleanSvg } from './svg/cleanSvg';
 
 /** A 24 megapixel photo fits. Decoding takes four bytes a pixel, so a larger one is never tried. */
 const MOST_PIXELS = 25_000_000;
-/** Larger ones are shrunk. That crops and flattens, so symbols get more room than photos. */
-const MOST_KEPT_PIXELS = { photo: 1024 ** 2, symbol: 2560 ** 2 };
+/** Larger ones are shrunk, since Talk would decode them whole at every change of board. */
+const MOST_KEPT_PIXELS = 1024 ** 2;
 
 const SOUNDS: [RegExp, extension: string][] = [
   [/^\xff[\xf0\xf1\xf8\xf9]/, 'aac'],
@@ -41,10 +41,8 @@ async function keepPicture(bytes: Uint8Array, arrivals: Arrivals): Promise<strin
   }
   const { extension, pixels, bare } = bitmap;
   if (pixels > MOST_PIXELS) return null;
-  if (bare && pixels <= MOST_KEPT_PIXELS[extension === 'jpg' ? 'photo' : 'symbol']) {
-    return arrivals.add(bare, extension);
-  }
-  return arrivals.reencode(await arrivals.add(bytes, extension));
+  if (bare && pixels <= MOST_KEPT_PIXELS) return arrivals.add(bare, extension);
+  return arrivals.shrink(await arrivals.add(bytes, extension));
 }
 
 async function keepSound(bytes: Uint8Array, arrivals: Arrivals): Promise<string | null> {

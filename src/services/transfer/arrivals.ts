@@ -1,5 +1,5 @@
 import type { Device } from '@/services/device/Device';
-import { newInboxPath, receivePhoto } from '@/services/media/inbox';
+import { newInboxPath } from '@/services/media/inbox';
 import { FOLDERS } from '@/services/records/folders';
 import type { Records } from '@/services/records/records';
 
@@ -12,8 +12,8 @@ export interface Stores {
 export interface Arrivals {
   add(content: Uint8Array | string, extension: string): Promise<string>;
   copy(path: string): Promise<string>;
-  /** Swaps a file for a small, upright JPEG with no metadata. Null if it will not decode. */
-  reencode(path: string): Promise<string | null>;
+  /** Swaps a picture for a small, upright one with no metadata. Null if it will not decode. */
+  shrink(path: string): Promise<string | null>;
   /** Deletes all that no commit has claimed. Never rejects: launch sweeps up what is left. */
   clear(): Promise<void>;
 }
@@ -21,14 +21,28 @@ export interface Arrivals {
 export const extensionOf = (path: string): string => path.slice(path.lastIndexOf('.') + 1);
 
 export function createArrivals({ device, records }: Stores): Arrivals {
-  const { files } = device;
+  const { files, camera } = device;
   const paths = new Set<string>();
 
-  async function add(content: Uint8Array | string, extension: string): Promise<string> {
+  async function place(extension: string, fill: (path: string) => Promise<void>): Promise<string> {
     const path = newInboxPath(extension);
     paths.add(path);
-    await files.write(path, content);
+    await fill(path);
     return path;
+  }
+
+  const add: Arrivals['add'] = (content, extension) =>
+    place(extension, (path) => files.write(path, content));
+
+  async function shrink(original: string): Promise<string | null> {
+    const extension = extensionOf(original) === 'jpg' ? 'jpg' : 'png';
+    const small = await camera.shrink(await files.uri(original), extension).catch(() => null);
+    try {
+      await files.remove(original);
+      return small && (await place(extension, (path) => files.takeTemporary(small, path)));
+    } finally {
+      if (small) await files.removeTemporary(small).catch(() => {});
+    }
   }
 
   async function removeUnclaimed(): Promise<void> {
@@ -42,12 +56,7 @@ export function createArrivals({ device, records }: Stores): Arrivals {
   return {
     add,
     copy: async (path) => add(await files.readBytes(path), extensionOf(path)),
-    async reencode(path) {
-      const photo = await receivePhoto(device, await files.uri(path)).catch(() => null);
-      if (photo) paths.add(photo);
-      await files.remove(path);
-      return photo;
-    },
+    shrink,
     clear: () => removeUnclaimed().catch(() => {}),
   };
 }
