@@ -164,6 +164,42 @@ describe('sets', () => {
     expect(tiles[0].linkBoardId).toBe(boards[1].id);
   });
 
+  test('a link with no label takes its board’s name, and is hidden if that board is missing', async () => {
+    const { tiles } = await importBoards(
+      zipOf({
+        'top.obf': obf('Top', [[linkTo('', 'food.obf'), linkTo('', 'gone.obf')]]),
+        'food.obf': obf('Food', [['egg']]),
+      }),
+    );
+    expect(tiles).toMatchObject([
+      { label: 'Food', hidden: false },
+      { label: 'No label', hidden: true },
+    ]);
+  });
+
+  const KEY = { label: 'a', action: '+a' };
+
+  test.each([
+    ['nothing', true, []],
+    ['ways back', true, [{ label: 'Home', action: ':home' }, linkTo('food', 'food.obf')]],
+    ['more keys', true, [linkTo('123', 'digits.obf')]],
+    ['a word', false, ['oops']],
+    ['the only way to some words', false, [linkTo('faces', 'faces.obf')]],
+  ])('the link to a keyboard that is left with %s is hidden: %s', async (_, hidden, rest) => {
+    const { tiles, tally } = await importBoards(
+      zipOf({
+        'manifest.json': { root: 'top.obf' },
+        'top.obf': obf('Top', [[linkTo('abc', 'keys.obf'), linkTo('food', 'food.obf')]]),
+        'keys.obf': obf('Keys', [[KEY, ...rest]]),
+        'digits.obf': obf('Digits', [[KEY, linkTo('abc', 'keys.obf')]]),
+        'food.obf': obf('Food', [['egg']]),
+        'faces.obf': obf('Faces', [['smile']]),
+      }),
+    );
+    expect(tiles).toMatchObject([{ hidden, linkBoardId: expect.any(String) }, { hidden: false }]);
+    expect(tally.deadEndLinks).toBe(hidden ? 1 : 0);
+  });
+
   test('a link that CoughDrop has switched off is a plain word', async () => {
     const button = { label: 'go', load_board: { id: 'Board' }, ext_coughdrop_link_disabled: true };
     expect(await tileFrom(button)).toMatchObject({ label: 'go', linkBoardId: null });

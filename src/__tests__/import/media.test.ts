@@ -73,10 +73,18 @@ describe('finding a picture', () => {
     expect(String(stored(tiles[1].audioPath))).toBe(WAV);
   });
 
-  test('a picture with no label keeps its place under a stand-in name', async () => {
-    const { tiles, tally } = await importBoards(pictured({ data: dataUri(dot('red')) }, ''));
-    expect(tiles).toMatchObject([{ label: 'Picture' }]);
-    expect(tally.unnamedButtons).toBe(1);
+  test('a picture with no words keeps its place, hidden, and a sound with none still plays', async () => {
+    const { tiles, tally } = await importBoards(
+      obf('Board', [[{ image_id: 1 }, { sound_id: 1 }]], {
+        images: [{ id: 1, data: dataUri(dot('red')) }],
+        sounds: [{ id: 1, data: dataUri(WAV) }],
+      }),
+    );
+    expect(tiles).toMatchObject([
+      { label: 'No label', hidden: true, imagePath: expect.stringMatching(/svg$/) },
+      { label: 'Sound', hidden: false },
+    ]);
+    expect(tally).toMatchObject({ wordlessTiles: 1, unnamedSounds: 1 });
   });
 });
 

@@ -8,6 +8,9 @@ import { translations, type ObfBoard, type ObfButton } from './schema';
 
 const LONGEST_LABEL = 30;
 
+/** The labels of buttons that have no words. */
+export const STAND_INS = { sound: 'Sound', other: 'No label' };
+
 /** An action may also stand in the place of the spoken text. */
 const ACTION = /^(\+\S|:[a-z][\w-]{2,}(\(.*\))?$)/;
 

@@ -3,7 +3,7 @@ import { newBoard, newTile } from '@/services/talk/blanks';
 import { tidy } from '@/services/text';
 import type { Board, Tile } from '@/types/talk';
 
-import { fillOf, purposeOf, shortened, spokenTextOf, wordingOf } from './buttons';
+import { fillOf, purposeOf, shortened, spokenTextOf, STAND_INS, wordingOf } from './buttons';
 import { layOut } from './layout';
 import { holdTo } from './limits';
 import type { BringMedia, MediaKind } from './media';
@@ -17,6 +17,10 @@ export interface Converted {
   /** What the file calls it. */
   source: { name: string; id?: string };
   links: Map<Tile, ObfLink | 'home'>;
+  /** The tiles whose button has no words, and whose label is a stand-in. */
+  unnamed: Tile[];
+  /** Some of its buttons were spelling keys or controls. */
+  lostKeys: boolean;
 }
 
 interface Context {
@@ -56,6 +60,14 @@ export async function convertBoard(obf: ObfBoard, context: Context): Promise<Con
     columns,
     rows,
   });
+  const converted: Converted = {
+    board,
+    tiles: [],
+    source: { name, id: obf.id },
+    links: new Map(),
+    unnamed: [],
+    lostKeys: false,
+  };
 
   async function tileFor(
     button: ObfButton,
@@ -67,15 +79,13 @@ export async function convertBoard(obf: ObfBoard, context: Context): Promise<Con
     const spoken = say(spokenTextOf(button));
     const linkName = link === 'home' ? 'Home' : say(link?.name);
     const words = say(button.label) || spoken || linkName;
-    const standIn = (audioPath && 'Sound') || (ownPicture && 'Picture') || (link && 'More');
-    const label = words ? shortened(words) : standIn;
-    if (!label) return null;
+    if (!words && !audioPath && !ownPicture && !link) return null;
 
+    const label = shortened(words) || (audioPath ? STAND_INS.sound : STAND_INS.other);
     const imagePath = ownPicture ?? (words ? surePicture(words) : null);
     if (imagePath !== ownPicture) tally.libraryPictures += 1;
-    if (!words) tally.unnamedButtons += 1;
     const spokenAs = spoken || words || label;
-    return newTile({
+    const tile = newTile({
       boardId: board.id,
       position,
       label,
@@ -85,14 +95,16 @@ export async function convertBoard(obf: ObfBoard, context: Context): Promise<Con
       color: fillOf(button.background_color),
       hidden: button.hidden || button.ext_cboard_hidden,
     });
+    if (!words) converted.unnamed.push(tile);
+    return tile;
   }
 
-  const converted: Converted = { board, tiles: [], source: { name, id: obf.id }, links: new Map() };
   for (const [index, { button, position }] of slots.entries()) {
     await breathe(index / slots.length);
     const purpose = purposeOf(button);
     if (purpose === 'spellingKeys' || purpose === 'controlKeys') {
       tally[purpose] += 1;
+      converted.lostKeys = true;
       continue;
     }
     const link = { home: 'home' as const, link: button.load_board, word: undefined }[purpose];

@@ -2,16 +2,42 @@ import type { BoardFile } from './boardFile';
 import type { Converted } from './convertBoard';
 import type { ObfLink } from './schema';
 
+type Targets = Map<string, Set<string | null>>;
+
+const targetsOf = (boards: Converted[]): Targets =>
+  new Map(
+    boards.map(({ board, tiles }) => [board.id, new Set(tiles.map((tile) => tile.linkBoardId))]),
+  );
+
 /** The ids of the boards that a child can reach from this one, its own among them. */
-function reachedFrom(start: Converted, targets: Map<string, Set<string | null>>): Set<string> {
+function reachedFrom(start: Converted, targets: Targets): Set<string> {
   const reached = new Set([start.board.id]);
   for (const id of reached) targets.get(id)?.forEach((next) => next && reached.add(next));
   return reached;
 }
 
+/** Hides each tile that opens what was a keyboard, unless words lie beyond it. Gives how many. */
+function hideDeadEnds(boards: Converted[], root: Converted): number {
+  const isBare = (one: Converted): boolean =>
+    one !== root && one.lostKeys && one.tiles.every((tile) => tile.hidden || one.links.has(tile));
+  const bare = boards.filter(isBare);
+  const fromBare = targetsOf(bare);
+  const reachedAnyway = reachedFrom(root, targetsOf(boards.filter((one) => !isBare(one))));
+  const leadsNowhere = (one: Converted): boolean =>
+    [...reachedFrom(one, fromBare)].every((id) => fromBare.has(id) || reachedAnyway.has(id));
+  const deadEnds = new Set(bare.filter(leadsNowhere).map(({ board }) => board.id));
+
+  const openers = boards
+    .flatMap(({ board, tiles }) => (deadEnds.has(board.id) ? [] : tiles))
+    .filter(({ hidden, linkBoardId }) => !hidden && deadEnds.has(linkBoardId ?? ''));
+  for (const tile of openers) tile.hidden = true;
+  return openers.length;
+}
+
 export interface Linked {
   root: Converted;
   brokenLinks: number;
+  deadEndLinks: number;
   unlinkedBoards: number;
 }
 
@@ -34,9 +60,7 @@ export function linkBoards(boards: [Converted, ...Converted[]], file: BoardFile)
     }
   }
 
-  const targets = new Map(
-    boards.map(({ board, tiles }) => [board.id, new Set(tiles.map((tile) => tile.linkBoardId))]),
-  );
+  const targets = targetsOf(boards);
   const reach = (one: Converted): number =>
     one.tiles.length > 0 ? reachedFrom(one, targets).size : 0;
   function widest(): Converted {
@@ -48,5 +72,10 @@ export function linkBoards(boards: [Converted, ...Converted[]], file: BoardFile)
   for (const { links } of boards) {
     for (const [tile, link] of links) if (link === 'home') tile.linkBoardId = root.board.id;
   }
-  return { root, brokenLinks, unlinkedBoards: boards.length - reachedFrom(root, targets).size };
+  return {
+    root,
+    brokenLinks,
+    deadEndLinks: hideDeadEnds(boards, root),
+    unlinkedBoards: boards.length - reachedFrom(root, targets).size,
+  };
 }

@@ -13,6 +13,7 @@ import { convertBoard, type Converted } from './convertBoard';
 import { linkBoards } from './links';
 import { mediaFrom } from './media';
 import { EMPTY_TALLY, type Tally } from './tally';
+import { settleUnnamed } from './unnamed';
 
 export interface FilledBoard {
   board: Board;
@@ -29,8 +30,9 @@ export interface BoardSet {
 }
 
 /** A child who cannot read tells tabs apart by their pictures, so the usual one comes last. */
-function tabPicture({ board, tiles }: FilledBoard): string {
-  const named = [board.name, ...tiles.map(({ label }) => label)].find(surePicture);
+function tabPicture({ board, tiles, unnamed }: Converted): string {
+  const shown = tiles.filter((tile) => !tile.hidden && !unnamed.includes(tile));
+  const named = [board.name, ...shown.map(({ label }) => label)].find(surePicture);
   return surePicture(named ?? '') ?? libraryPath('home-talk');
 }
 
@@ -59,16 +61,18 @@ async function readSet(document: PickedDocument, arrivals: Arrivals, job: Job): 
   }
 
   const { root, ...linking } = linkBoards([first, ...others], file);
+  const unnamed = settleUnnamed(converted);
   const setId = others.length > 0 ? newId() : null;
-  function inSet({ board, tiles }: Converted): FilledBoard {
-    const imagePath = tabPicture({ board, tiles });
+  function inSet(one: Converted): FilledBoard {
+    const { board, tiles } = one;
+    const imagePath = tabPicture(one);
     return { board: { ...board, setId, imagePath, inTabs: board === root.board }, tiles };
   }
 
   await job.enterLastStep();
   return {
     boards: [inSet(root), ...converted.filter((one) => one !== root).map(inSet)],
-    tally: { ...tally, ...linking },
+    tally: { ...tally, ...linking, ...unnamed },
     release: arrivals.clear,
   };
 }

@@ -1,5 +1,6 @@
 import { counted } from '@/services/text';
 
+import { STAND_INS } from './buttons';
 import type { Tally } from './tally';
 
 type Lines = Partial<Record<keyof Tally, (count: number) => string>>;
@@ -8,8 +9,10 @@ const ADDED: Lines = {
   pictures: (n) => `${counted(n, 'picture')} from the file`,
   libraryPictures: (n) => `${counted(n, 'picture')} from Dayburrow’s library, for tiles with none`,
   sounds: (n) => counted(n, 'recorded sound'),
-  unnamedButtons: (n) =>
-    `${counted(n, 'tile')} with no label, called “Picture”, “Sound” or “More” until renamed`,
+  unnamedSounds: (n) => `${counted(n, 'sound')} with no label, called “${STAND_INS.sound}” for now`,
+  wordlessTiles: (n) =>
+    `${counted(n, 'tile')} with nothing to say, hidden as “${STAND_INS.other}” for you to name`,
+  deadEndLinks: (n) => `${counted(n, 'link')} to a board left with no words, hidden for now`,
   unlinkedBoards: (n) => `${counted(n, 'board')} that no tile leads to, kept in Boards for you`,
 };
 

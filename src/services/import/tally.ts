@@ -10,12 +10,14 @@ export const EMPTY_TALLY = {
   blankButtons: 0,
   // What else cannot come, or comes changed.
   unplacedButtons: 0,
-  unnamedButtons: 0,
+  unnamedSounds: 0,
+  wordlessTiles: 0,
   webPictures: 0,
   absentPictures: 0,
   unusablePictures: 0,
   lostSounds: 0,
   brokenLinks: 0,
+  deadEndLinks: 0,
   unreadableBoards: 0,
   unlinkedBoards: 0,
 };
