@@ -74,10 +74,12 @@ function RestoreBackup({
 }
 
 export default function RestoreScreen({ navigation }: ScreenProps<'Restore'>): ReactNode {
-  const { lock, setStage, tell } = useBurrow().store.getState();
+  const { lock, refreshEntitlement, setStage, tell } = useBurrow().store.getState();
   const isFirstRun = useBurrowState((state) => state.stage !== 'ready');
 
   function openKidMode(): void {
+    // Otherwise a paying family's child would have one board until the next unlock.
+    void refreshEntitlement();
     lock();
     setStage('ready');
   }

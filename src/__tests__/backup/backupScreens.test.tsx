@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { boardsRecord } from '@/services/talk/records';
 
+import { ACCOUNTS } from '../../../dev/FakeBillingService';
 import { FAMILY_PIN } from '../../../dev/families/names';
 import { mediaFile, saveTileChanges } from '../../../test/arrange';
 import { phoneWith } from '../../../test/fakePhone';
@@ -132,13 +133,32 @@ describe('restoring', () => {
     expect(filesIn(phone, 'inbox')).toEqual([]);
   });
 
-  test('on a new phone it follows the new PIN, and opens Kid Home locked', async () => {
+  async function restoreOnNewPhone(store = {}) {
     const phone = await launchApp();
+    Object.assign(phone.billing, store);
     phone.world.document = await premiumBackup();
     await tap('Get started');
     await enterPin('8642');
     await enterPin('8642');
     await tap('Restore a backup', 'Restore this backup');
+    return phone;
+  }
+
+  test.each([
+    ['success', true],
+    ['unreachable', false],
+  ])(
+    'a subscriber’s new phone, the store’s answer being %s, has every board at once: %s',
+    async (outcome, hasAll) => {
+      await restoreOnNewPhone({ account: ACCOUNTS.subscribed, outcome });
+      await tap('Talk');
+      expect([hasControl('want'), hasControl('Feelings')]).toEqual([true, hasAll]);
+      expect(screen.queryByRole('alert')).toBeNull();
+    },
+  );
+
+  test('on a new phone it follows the new PIN, and opens Kid Home locked', async () => {
+    const phone = await restoreOnNewPhone();
     screen.getByRole('heading', { name: 'Hello Sam' });
     await tap('Talk', 'want', 'Home');
     expect(phone.heard()).toEqual([expect.stringContaining('our voice')]);
