@@ -76,6 +76,8 @@ export const files: Files = {
   },
   remove: (path) =>
     shelf('readwrite', (store) => {
+      URL.revokeObjectURL(objectUrls.get(path) ?? '');
+      objectUrls.delete(path);
       store.delete(FILE + path);
       store.delete(startingWith(`${FILE}${path}/`));
       return promisifyRequest(store.transaction);
@@ -85,8 +87,6 @@ export const files: Files = {
     URL.revokeObjectURL(uri);
   },
   removeTemporary: async (uri) => URL.revokeObjectURL(uri),
-  async clearTemporary() {
-    objectUrls.forEach((url) => URL.revokeObjectURL(url));
-    objectUrls.clear();
-  },
+  // A page's temporary files end with it.
+  clearTemporary: async () => {},
 };

@@ -1,5 +1,4 @@
-import { eraseCheckIns } from '@/services/family/erase';
-import { deleteAllContent, type Deletion } from '@/services/settings/deletions';
+import { deleteAllContent, deleteTrackerData, type Deletion } from '@/services/settings/deletions';
 
 import { useBurrow } from './useBurrow';
 
@@ -10,7 +9,7 @@ export function useDeletion(): (deletion: Deletion) => Promise<boolean> {
 
   async function run(deletion: Deletion): Promise<void> {
     await dropDraft();
-    if (deletion === 'checkIns') return records.commit(eraseCheckIns(device.files));
+    if (deletion === 'checkIns') return deleteTrackerData(device.files, records);
     await deleteAllContent(device.files, records);
     clearSentence();
     await followTrail([]);

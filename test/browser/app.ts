@@ -56,18 +56,19 @@ export async function appIn(page: Page, site: string) {
       const [chooser] = await Promise.all([page.waitForEvent('filechooser'), app.tap(name)]);
       await chooser.setFiles(file);
     },
-    /** Writes straight into the key-value store of the family that a query opens. */
+    /** Writes both copies of a record of the family that a query opens. */
     storeValue: (query: string, key: string, value: string) =>
       page.evaluate(
-        ([key, value]) =>
+        ([family, key, value]) =>
           new Promise((resolve) => {
             indexedDB.open('dayburrow').onsuccess = ({ target }) => {
               const change = target.result.transaction('device', 'readwrite');
-              change.objectStore('device').put(value, key);
+              change.objectStore('device').put(value, `value:${family}/${key}`);
+              change.objectStore('device').put(value, `file:${family}/records/${key}`);
               change.oncomplete = () => resolve(target.result.close());
             };
           }),
-        [`value:${new URLSearchParams(query).get('family') ?? 'own'}/${key}`, value],
+        [new URLSearchParams(query).get('family') ?? 'own', key, value],
       ),
     /** Each utterance, "clip" or "chime" since the page was loaded. */
     heard: (): Promise<string[]> => page.evaluate(() => window.heard),

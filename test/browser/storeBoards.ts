@@ -10,7 +10,7 @@ export async function openWithBoards(app: App, sets: { board: Board; tiles: Tile
   await app.open(family);
   const boards = sets.map(({ board }, position) => ({ ...board, position }));
   await app.storeValue(family, boardsRecord.key, encode(boardsRecord, boards));
-  for (const { board, tiles } of sets.filter(({ tiles }) => tiles.length > 0)) {
+  for (const { board, tiles } of sets) {
     const record = tilesRecord(board.id);
     await app.storeValue(family, record.key, encode(record, tiles));
   }

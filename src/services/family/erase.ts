@@ -1,5 +1,5 @@
 import type { Files } from '@/services/device/Device';
-import { FOLDERS } from '@/services/records/folders';
+import { FOLDERS, mediaPathOf, pathsIn } from '@/services/records/folders';
 import type { Edit, Transaction } from '@/services/records/transaction';
 import { routineRecord, TICKS_PREFIX } from '@/services/routine/records';
 import { boardsRecord, TILES_PREFIX } from '@/services/talk/records';
@@ -16,7 +16,11 @@ async function eraseUnder(transaction: Transaction, prefixes: string[]): Promise
   }
 }
 
-function dropEach(files: Files, folder: string, goes: (name: string) => boolean): Edit {
+export function dropEach(
+  files: Files,
+  folder: string,
+  goes: (name: string) => boolean = () => true,
+): Edit {
   return async (transaction) => {
     const names = await files.list(folder);
     for (const name of names.filter(goes)) transaction.dropFile(`${folder}/${name}`);
@@ -42,14 +46,16 @@ interface ContentToErase {
 /** Erases all that a family has made. The settings and the entitlement stay. */
 export function eraseContent({ files, keepCheckIns }: ContentToErase): Edit {
   return async (transaction) => {
-    for (const { key } of [profileRecord, boardsRecord, routineRecord, draftRecord]) {
-      transaction.erase(key);
-    }
     await eraseUnder(transaction, [TILES_PREFIX, TICKS_PREFIX]);
     await dropEach(files, FOLDERS.setAside, (name) => !isOfCheckIns(name))(transaction);
     if (!keepCheckIns) await eraseCheckIns(files)(transaction);
-    transaction.dropFile(FOLDERS.notices);
-    // File by file, so that a restore can claim new ones in the same transaction.
-    await dropEach(files, FOLDERS.media, () => true)(transaction);
+    await dropEach(files, FOLDERS.notices)(transaction);
+    await dropEach(files, FOLDERS.media)(transaction);
+    // An earlier commit that is held up may yet move its files out of the inbox.
+    for (const path of await pathsIn(files, FOLDERS.inbox)) transaction.dropFile(mediaPathOf(path));
+    // The profile goes last, so that a deletion cut short on a full disk never looks finished.
+    for (const { key } of [draftRecord, routineRecord, boardsRecord, profileRecord]) {
+      transaction.erase(key);
+    }
   };
 }

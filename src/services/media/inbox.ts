@@ -1,8 +1,6 @@
 import type { Device, Files } from '@/services/device/Device';
-import { draftRecord } from '@/services/family/records';
 import { newId } from '@/services/ids';
-import { FOLDERS, isIn } from '@/services/records/folders';
-import type { Records } from '@/services/records/records';
+import { FOLDERS, isIn, pathsIn } from '@/services/records/folders';
 
 /** A new photo or clip waits here, safe from the system's cache clearing, until it is claimed. */
 export function newInboxPath(extension: string): string {
@@ -40,21 +38,8 @@ export async function receiveClip({ files }: Device, recordedUri: string): Promi
 export async function releaseFromInbox(files: Files, values: unknown[]): Promise<void> {
   const paths = values.filter((value) => isIn(FOLDERS.inbox, value));
   // A form's values include typed text, which must never be able to name another file.
-  const names = paths.length > 0 ? await files.list(FOLDERS.inbox).catch(() => []) : [];
-  const present = names.map((name) => `${FOLDERS.inbox}/${name}`);
+  const present = paths.length > 0 ? await pathsIn(files, FOLDERS.inbox).catch(() => []) : [];
   await Promise.allSettled(
     present.filter((path) => paths.includes(path)).map((path) => files.remove(path)),
   );
-}
-
-/** Deletes what a crash left in the inbox. Only for launch, when no form is open. */
-export async function sweepInbox(files: Files, records: Records): Promise<void> {
-  const found = (await files.list(FOLDERS.inbox)).map((name) => `${FOLDERS.inbox}/${name}`);
-  if (found.length === 0) return;
-  const draft = await records.look((saved) => saved.read(draftRecord));
-  const wanted = new Set([
-    ...Object.values(draft?.values ?? {}),
-    ...(await records.claimedFiles()),
-  ]);
-  for (const path of found) if (!wanted.has(path)) await files.remove(path);
 }

@@ -11,6 +11,14 @@ export interface SavedRecord<T> {
   empty: T;
   /** The pictures and clips that the record points at. One it stops pointing at is deleted. */
   paths?(data: T): (string | null)[];
+  /** Works it out, where no good copy is left, from other records and any damaged text. */
+  rebuild?(saved: Reader, remains: string): Promise<T | undefined>;
+}
+
+export interface Reader {
+  read<T>(record: SavedRecord<T>): Promise<T>;
+  /** The keys of the saved records that start with `prefix`, in order. */
+  keys(prefix?: string): Promise<string[]>;
 }
 
 export type Decoded<T> = { state: 'good'; data: T } | { state: 'damaged' | 'newer' };
@@ -27,5 +35,14 @@ export function decode<T>(record: SavedRecord<T>, text: string): Decoded<T> {
     return { state: typeof version === 'number' && version > FORMAT_VERSION ? 'newer' : 'damaged' };
   } catch {
     return { state: 'damaged' };
+  }
+}
+
+/** Whether a text is all there, for where its record is not known. */
+export function isWhole(text: string): boolean {
+  try {
+    return 'version' in JSON.parse(text);
+  } catch {
+    return false;
   }
 }

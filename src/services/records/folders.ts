@@ -1,6 +1,10 @@
+import type { Device, Files } from '@/services/device/Device';
+
+export type Storage = Pick<Device, 'files' | 'keyValues'>;
+
 /** The layout of the app's private folder. */
 export const FOLDERS = {
-  /** The second copy of each record. */
+  /** A copy of each record. The key-value store holds the other. */
   copies: 'records',
   /** Commits that have not reached both copies yet. */
   journal: 'journal',
@@ -25,4 +29,13 @@ export function mediaPathOf(inboxPath: string): string {
 
 export function copyPathOf(key: string): string {
   return `${FOLDERS.copies}/${key}`;
+}
+
+export async function pathsIn(files: Files, folder: string): Promise<string[]> {
+  return (await files.list(folder)).map((name) => `${folder}/${name}`);
+}
+
+/** A move that can be repeated. */
+export async function moveIfThere(files: Files, from: string, to: string): Promise<void> {
+  if ((await files.size(from)) !== null) await files.move(from, to);
 }

@@ -1,54 +1,73 @@
-import { newId } from '@/services/ids';
+import { copyPathOf, type Storage } from './folders';
+import { decode, encode, type Decoded, type Reader, type SavedRecord } from './SavedRecord';
+import { leaveNotice, RecordUnavailable, setAside } from './troubles';
 
-import { copyPathOf, FOLDERS } from './folders';
-import type { Storage } from './journal';
-import { decode, type Decoded, type SavedRecord } from './SavedRecord';
-import { leaveNotice, RecordUnavailable } from './troubles';
+/** Null where there is no such copy, and undefined where the device would not read it. */
+type Text = string | null | undefined;
 
-type Copy<T> = (Decoded<T> & { text: string }) | { state: 'absent' | 'failed' };
+type Copy<T> = (Decoded<T> & { text: string }) | { state: 'absent' | 'failed'; text?: undefined };
 
-function inspect<T>(record: SavedRecord<T>, read: Promise<string | null>): Promise<Copy<T>> {
-  return read.then(
-    (text): Copy<T> => (text === null ? { state: 'absent' } : { ...decode(record, text), text }),
-    (): Copy<T> => ({ state: 'failed' }),
-  );
+interface Reading {
+  storage: Storage;
+  saved: Reader;
+  /** The key-value store is known to be out of date. */
+  isBehind: boolean;
 }
 
-/** Reads a record from the key-value store, or failing that from its second copy. */
-export async function readCopies<T>(storage: Storage, record: SavedRecord<T>): Promise<T> {
-  const { files, keyValues } = storage;
+function inspect<T>(record: SavedRecord<T>, text: Text): Copy<T> {
+  if (typeof text === 'string') return { ...decode(record, text), text };
+  return { state: text === null ? 'absent' : 'failed' };
+}
+
+/** Sets aside each copy that is not `text`, tells the parent, and only then puts `text` there. */
+async function replaceCopies(
+  { files, keyValues }: Storage,
+  key: string,
+  [inFile, inStore]: Text[],
+  { text, trouble }: { text: string | null; trouble: 'mended' | 'lost' },
+): Promise<void> {
+  for (const other of new Set([inFile, inStore])) {
+    if (typeof other === 'string' && other !== text) await setAside(files, key, other);
+  }
+  await leaveNotice(files, trouble);
+  const path = copyPathOf(key);
+  if (inFile !== text) await (text === null ? files.remove(path) : files.write(path, text));
+  if (inStore !== text) await (text === null ? keyValues.remove(key) : keyValues.set(key, text));
+}
+
+/**
+ * Reads both copies of a record, and mends one from the other. Where two good ones differ, the
+ * file counts: it is written first, and the key-value store is the one known to lose writes.
+ */
+export async function readCopies<T>(
+  record: SavedRecord<T>,
+  { storage, saved, isBehind }: Reading,
+): Promise<T> {
   const { key } = record;
-  const setAside = async (copy: Copy<T>): Promise<void> => {
-    if (copy.state !== 'damaged') return;
-    await files.write(`${FOLDERS.setAside}/${key}.${newId()}`, copy.text);
-  };
+  const texts = await Promise.all([
+    storage.files.readText(copyPathOf(key)).catch(() => undefined),
+    storage.keyValues.get(key).catch(() => undefined),
+  ]);
+  const inFile = inspect(record, texts[0]);
+  const fileAloneCounts = texts[0] === texts[1] || (isBehind && inFile.state !== 'damaged');
+  const copies = fileAloneCounts ? [inFile] : [inFile, inspect(record, texts[1])];
+  const any = (wanted: Copy<T>['state']): boolean => copies.some(({ state }) => state === wanted);
+  if (any('newer')) throw new RecordUnavailable('newer');
 
-  const first = await inspect(record, keyValues.get(key));
-  if (first.state === 'good') return first.data;
-  if (first.state === 'newer') throw new RecordUnavailable('newer');
-
-  const second = await inspect(record, files.readText(copyPathOf(key)));
-  if (second.state === 'newer') throw new RecordUnavailable('newer');
-  if (second.state === 'good') {
-    if (first.state !== 'failed') {
-      await setAside(first)
-        .then(() => leaveNotice(files, 'mended'))
-        .then(() => keyValues.set(key, second.text))
-        // With no room to mend it, the second copy still serves.
-        .catch(() => {});
+  for (const copy of copies) {
+    if (copy.state !== 'good') continue;
+    if (!fileAloneCounts && !any('failed')) {
+      // With no room to mend the other, the good copy still serves.
+      await replaceCopies(storage, key, texts, { ...copy, trouble: 'mended' }).catch(() => {});
     }
-    return second.data;
+    return copy.data;
   }
+  if (any('failed')) throw new RecordUnavailable('unreadable');
 
-  if (first.state === 'absent' && second.state === 'absent') return record.empty;
-  if (first.state === 'failed' || second.state === 'failed') {
-    throw new RecordUnavailable('unreadable');
+  const rebuilt = await record.rebuild?.(saved, copies.map(({ text }) => text).join('\n'));
+  if (rebuilt !== undefined || any('damaged')) {
+    const text = rebuilt === undefined ? null : encode(record, rebuilt);
+    await replaceCopies(storage, key, texts, { text, trouble: 'lost' });
   }
-
-  await setAside(first);
-  await setAside(second);
-  await leaveNotice(files, 'lost');
-  await keyValues.remove(key);
-  await files.remove(copyPathOf(key));
-  return record.empty;
+  return rebuilt ?? record.empty;
 }

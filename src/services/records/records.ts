@@ -1,8 +1,8 @@
-import { FOLDERS } from './folders';
-import { openJournal, type Journal, type Storage } from './journal';
+import { FOLDERS, type Storage } from './folders';
+import { openJournal, type Journal } from './journal';
 import { readCopies } from './readCopies';
 import { decode, type SavedRecord } from './SavedRecord';
-import { runTransaction, type Edit, type Reader } from './transaction';
+import { runTransaction, type Committed, type Edit, type Reader } from './transaction';
 import { RecordUnavailable } from './troubles';
 
 /** A record in memory. One that could not be read shows as empty, and cannot be saved over. */
@@ -21,6 +21,11 @@ export interface Records {
   look<T>(work: (reader: Reader) => Promise<T>): Promise<T>;
   /** Resolves once the edit is safely saved. If it rejects, nothing has changed. */
   commit(edit: Edit): Promise<void>;
+  /**
+   * Commits an edit that only deletes, even on a full disk. It resolves only once nothing of what
+   * it deletes is left. If it rejects, some may have gone.
+   */
+  purge(edit: Edit): Promise<void>;
   /** The files of the inbox that a commit has claimed and has yet to move. */
   claimedFiles(): Promise<string[]>;
 }
@@ -32,9 +37,15 @@ export function createRecords(
 ): Records {
   let held: HeldRecords = {};
   let queue: Promise<unknown> = Promise.resolve();
-  let opened: Journal | undefined;
+  let opening: Promise<Journal> | undefined;
 
-  const journal = async (): Promise<Journal> => (opened ??= await openJournal(storage));
+  function journal(): Promise<Journal> {
+    opening ??= openJournal(storage).catch((error: unknown) => {
+      opening = undefined;
+      throw error;
+    });
+    return opening;
+  }
 
   function inTurn<T>(work: () => Promise<T>): Promise<T> {
     const result = queue.then(work);
@@ -51,10 +62,12 @@ export function createRecords(
   const isHeld = (key: string): boolean => !!held[key] && !held[key].unavailable;
 
   async function readSaved<T>(record: SavedRecord<T>): Promise<T> {
-    const text = await (await journal()).pendingText(record.key);
+    const { pendingText, isBehind } = await journal();
+    const text = await pendingText(record.key);
     if (text === null) return record.empty;
     const pending = text === undefined ? undefined : decode(record, text);
-    return pending?.state === 'good' ? pending.data : readCopies(storage, record);
+    if (pending?.state === 'good') return pending.data;
+    return readCopies(record, { storage, saved: reader, isBehind: isBehind(record.key) });
   }
 
   function load(record: SavedRecord<unknown>): Promise<Held> {
@@ -72,12 +85,14 @@ export function createRecords(
     read: async <T>(record: SavedRecord<T>) =>
       isHeld(record.key) ? (held[record.key]?.data as T) : readSaved(record),
     async keys(prefix = '') {
-      const pending = (await journal()).pending();
+      const { pending, isBehind } = await journal();
+      // The files name every record, so a key-value store that will not open hides none.
+      const inStore = await storage.keyValues.keys().catch(() => []);
       const keys = new Set([
-        ...(await storage.keyValues.keys()),
+        ...inStore.filter((key) => !isBehind(key)),
         ...(await storage.files.list(FOLDERS.copies)),
       ]);
-      for (const { written, removed } of pending) {
+      for (const { written, removed } of pending()) {
         removed.forEach((key) => keys.delete(key));
         written.forEach((key) => keys.add(key));
       }
@@ -85,33 +100,40 @@ export function createRecords(
     },
   };
 
+  async function transact(edit: Edit, ending: 'seal' | 'force'): Promise<Committed> {
+    const entry = (await journal()).begin();
+    const steps = { stage: entry.stage, seal: entry[ending] };
+    const committed = await runTransaction(edit, reader, steps, storage.files).catch(
+      async (error: unknown) => {
+        await entry.abandon();
+        throw error;
+      },
+    );
+    const { changed, overwritten } = committed;
+    const stale = Object.values(held).filter(({ record }) => overwritten.has(record.key));
+    publish([
+      ...(await Promise.all(stale.map(({ record }) => load(record)))),
+      ...[...changed.values()]
+        .filter(({ record }) => held[record.key])
+        .map(({ record, after }) => ({ record, data: after })),
+    ]);
+    return committed;
+  }
+
   return {
     hold: (...records) =>
       inTurn(async () => {
-        // Opened before the reads fan out, so that it is played only once.
-        await journal().catch(() => {});
         publish(await Promise.all(records.filter(({ key }) => !isHeld(key)).map(load)));
       }),
-    look: (work) => inTurn(() => journal().then(() => work(reader))),
-    commit: (edit) =>
+    look: (work) => inTurn(() => work(reader)),
+    commit: (edit) => inTurn(async () => void (await transact(edit, 'seal'))),
+    purge: (edit) =>
       inTurn(async () => {
-        const entry = (await journal()).begin();
-        const { changed, overwritten } = await runTransaction(
-          edit,
-          reader,
-          entry,
-          storage.files,
-        ).catch(async (error: unknown) => {
-          await entry.abandon();
+        await transact(edit, 'force').catch(async (error: unknown) => {
+          publish(await Promise.all(Object.values(held).map(({ record }) => load(record))));
           throw error;
         });
-        const stale = Object.values(held).filter(({ record }) => overwritten.has(record.key));
-        publish([
-          ...(await Promise.all(stale.map(({ record }) => load(record)))),
-          ...[...changed.values()]
-            .filter(({ record }) => held[record.key])
-            .map(({ record, after }) => ({ record, data: after })),
-        ]);
+        await (await journal()).settle();
       }),
     claimedFiles: () =>
       inTurn(async () => (await journal()).pending().flatMap((seal) => seal.claimedFiles)),

@@ -2,13 +2,13 @@ import type { Files } from '@/services/device/Device';
 
 import { FOLDERS, isIn, mediaPathOf } from './folders';
 import type { JournalEntry } from './journal';
-import { encode, type SavedRecord } from './SavedRecord';
+import { encode, type Reader, type SavedRecord } from './SavedRecord';
+import { Refusal } from './saveFailure';
 
-export interface Reader {
-  read<T>(record: SavedRecord<T>): Promise<T>;
-  /** The keys of the saved records that start with `prefix`, in order. */
-  keys(prefix?: string): Promise<string[]>;
-}
+export type { Reader };
+
+const FILE_GONE =
+  'That was not saved, because a new photo or clip is no longer on this device. Add it again.';
 
 /** Gathers changes that are then saved together or not at all. `read` sees those made so far. */
 export interface Transaction extends Reader {
@@ -21,7 +21,7 @@ export interface Transaction extends Reader {
   erase(key: string): void;
   /** Writes over a record unread and holds nothing in memory, for a restore. Its files stay. */
   replace<T>(record: SavedRecord<T>, data: T): Promise<void>;
-  /** Deletes a file, or a folder that no claimed file is bound for, once the rest is saved. */
+  /** Deletes a file once the rest is saved. Never a folder, which by then may hold newer files. */
   dropFile(path: string): void;
 }
 
@@ -49,7 +49,7 @@ function mediaOf(changes: Change[], side: 'before' | 'after'): Set<string> {
 export async function runTransaction(
   edit: Edit,
   saved: Reader,
-  entry: JournalEntry,
+  entry: Pick<JournalEntry, 'stage' | 'seal'>,
   files: Files,
 ): Promise<Committed> {
   const changed = new Map<string, Change>();
@@ -110,7 +110,7 @@ export async function runTransaction(
   const stillUsed = mediaOf(changes, 'after');
   for (const path of mediaOf(changes, 'before')) if (!stillUsed.has(path)) dropped.add(path);
   for (const path of claimed) {
-    if ((await files.size(path)) === null) throw new Error('A new file is gone from the inbox');
+    if ((await files.size(path)) === null) throw new Refusal(FILE_GONE);
   }
 
   if (written.length + removed.length + dropped.size > 0) {

@@ -1,7 +1,7 @@
 import { lastBackupRecord } from '@/services/backup/records';
 import type { Files } from '@/services/device/Device';
 import { diagnosticsRecord } from '@/services/diagnostics/log';
-import { eraseContent } from '@/services/family/erase';
+import { dropEach, eraseCheckIns, eraseContent } from '@/services/family/erase';
 import { FOLDERS } from '@/services/records/folders';
 import type { Records } from '@/services/records/records';
 import type { Edit } from '@/services/records/transaction';
@@ -29,22 +29,23 @@ export const DELETIONS = {
   },
 } satisfies Record<Deletion, object>;
 
-/** Leaves nothing on the disk that tells of the child. */
-export async function deleteAllContent(files: Files, records: Records): Promise<void> {
-  const eraseAll: Edit = async (transaction) => {
-    await eraseContent({ files, keepCheckIns: false })(transaction);
-    transaction.erase(diagnosticsRecord.key);
-    transaction.erase(lastBackupRecord.key);
-    transaction.dropFile(FOLDERS.inbox);
-    transaction.dropFile(FOLDERS.media);
-  };
+async function purge(files: Files, records: Records, edit: Edit): Promise<void> {
   // The system may hold a cache file of its own open, which is no reason to keep the content.
   await files.clearTemporary().catch(() => {});
-  try {
-    await records.commit(eraseAll);
-  } catch {
-    // Even a commit that only deletes needs a little room, and these files are going anyway.
-    await files.remove(FOLDERS.media);
-    await records.commit(eraseAll);
-  }
+  await records.purge(edit);
+}
+
+/** The cache goes too, since a backup that was cut short may lie there with check-ins in it. */
+export function deleteTrackerData(files: Files, records: Records): Promise<void> {
+  return purge(files, records, eraseCheckIns(files));
+}
+
+/** Leaves nothing on the disk that tells of the child. */
+export function deleteAllContent(files: Files, records: Records): Promise<void> {
+  return purge(files, records, async (transaction) => {
+    transaction.erase(diagnosticsRecord.key);
+    transaction.erase(lastBackupRecord.key);
+    await dropEach(files, FOLDERS.inbox)(transaction);
+    await eraseContent({ files, keepCheckIns: false })(transaction);
+  });
 }

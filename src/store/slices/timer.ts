@@ -10,6 +10,7 @@ import {
 import { watchCountdown } from '@/services/calm/watchCountdown';
 import { profileRecord } from '@/services/family/records';
 import { routineRecord } from '@/services/routine/records';
+import { boardsRecord } from '@/services/talk/records';
 
 import { savedData } from '../held';
 import type { Slice } from '../types';
@@ -71,7 +72,7 @@ export const timerSlice: Slice<TimerSlice> =
         const { stepId } = state.timer;
         const hasOwner = stepId
           ? savedData(state, routineRecord).steps.some(({ id }) => id === stepId)
-          : !!savedData(state, profileRecord);
+          : !!savedData(state, profileRecord) || savedData(state, boardsRecord).length > 0;
         if (!hasOwner) run(null);
       },
     };
