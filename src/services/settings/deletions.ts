@@ -5,9 +5,9 @@ import { dropEach, eraseCheckIns, eraseContent } from '@/services/family/erase';
 import { FOLDERS } from '@/services/records/folders';
 import type { Records } from '@/services/records/records';
 import type { Edit } from '@/services/records/transaction';
-import type { SettingsRoutes } from '@/types/routes/settings';
+import type { Routes } from '@/types/routes';
 
-export type Deletion = SettingsRoutes['DeleteData']['deletion'];
+export type Deletion = Routes['DeleteData']['deletion'];
 
 export const DELETIONS = {
   checkIns: {

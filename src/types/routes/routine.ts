@@ -1,8 +1,0 @@
-export type RoutineRoutes = {
-  RoutineEditor: undefined;
-  StepEditor: { stepId?: string };
-  Categories: undefined;
-  CategoryEditor: { categoryId?: string };
-  ReadyRoutines: undefined;
-  CalmSettings: undefined;
-};

@@ -1,8 +1,0 @@
-export type WordRoutes = {
-  ReadyBoards: undefined;
-  ReadyBoard: { readyId: string };
-  AddMany: { boardId: string };
-  FindWord: undefined;
-  ImportBoards: undefined;
-  TouchAids: undefined;
-};
