@@ -37,16 +37,36 @@ function picture({ id, file }: Source): Output {
   };
 }
 
-/** A switch, where a table would register every picture at launch. */
-function lookup(all: Source[]): Output {
-  const code = [
-    '// Written by scripts/build-assets.ts.',
-    'export function pictureAsset(id: string): number | undefined {',
-    '  switch (id) {',
-    ...all.map(({ id }) => `    case '${id}': return require('./pictures/${id}.webp');`),
+function switchOn(name: string, subject: string, cases: [string, string][]): string[] {
+  return [
+    `function ${name}(id: string): number | undefined {`,
+    `  switch (${subject}) {`,
+    ...cases.map(([value, result]) => `    case '${value}': return ${result};`),
     '    default: return undefined;',
     '  }',
     '}',
+  ];
+}
+
+/**
+ * Switches of `require`s, so that launch evaluates no picture. They are split by the id's first
+ * two letters, so that finding one picture neither compiles nor compares a thousand cases.
+ */
+function lookup(all: Source[]): Output {
+  const starts = [...new Set(all.map(({ id }) => id.slice(0, 2)))];
+  const casesOf = (start: string): [string, string][] =>
+    all
+      .filter(({ id }) => id.slice(0, 2) === start)
+      .map(({ id }) => [id, `require('./pictures/${id}.webp')`]);
+  const code = [
+    '// Written by scripts/build-assets.ts.',
+    ...starts.flatMap((start, index) => switchOn(`group${index}`, 'id', casesOf(start))),
+    ...switchOn(
+      'pictureAsset',
+      'id.slice(0, 2)',
+      starts.map((start, index) => [start, `group${index}(id)`]),
+    ),
+    'export { pictureAsset };',
     '',
   ].join('\n');
   return { file: 'pictures.ts', input: code, make: () => code };
