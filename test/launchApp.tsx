@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
-import { DeviceEventEmitter, Platform } from 'react-native';
+import { DeviceEventEmitter, Dimensions, Platform } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import type { Presence } from '@/services/device/Device';
@@ -38,6 +38,7 @@ export async function launchApp({
     given ?? (family ? await phoneWith(family, Platform.OS) : createFakePhone(Platform.OS));
   await before?.(phone);
   phone.disk.reads.length = phone.disk.writes.length = 0;
+  Dimensions.set({ window: { ...size, scale: 2, fontScale: 1 } });
   const insets = { top: 24, bottom: 16, left: 0, right: 0 };
   running = render(
     <SafeAreaProvider initialMetrics={{ frame: { x: 0, y: 0, ...size }, insets }}>
@@ -86,13 +87,18 @@ export function touch(
   }
 }
 
+let fingers = 0;
+
+/** Nothing has a place in Jest, so each finger lands far from the last, as on another control. */
+export const newFinger = () => ({ identifier: 0, pageX: 100 * ++fingers, pageY: 0 });
+
 /** Taps each control in turn with one finger. */
 export async function tap(...targets: (Name | Element)[]) {
   for (const target of targets) {
     const element =
       typeof target === 'string' || target instanceof RegExp ? control(target) : target;
     if (element.props.onTouchStart) {
-      const finger = { identifier: 0, pageX: 0, pageY: 0 };
+      const finger = newFinger();
       act(() => touch(element, 'onTouchStart', [finger], [finger]));
       act(() => touch(element, 'onTouchEnd', [finger], []));
     } else {

@@ -1,4 +1,5 @@
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { space, target } from '@/theme';
 
@@ -16,7 +17,7 @@ export interface KidArea {
 
 /** Known before the first layout, so that a kid screen is drawn once, in place. */
 export function useKidArea(): KidArea {
-  const frame = useSafeAreaFrame();
+  const frame = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const tablet = Math.min(frame.width, frame.height) >= 600;
   const gutter = tablet ? space.md : space.sm;

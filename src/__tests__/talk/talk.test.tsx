@@ -9,6 +9,7 @@ import {
   control,
   hasControl,
   launchApp,
+  newFinger,
   sentence,
   tap,
   touch,
@@ -55,7 +56,7 @@ describe('the voice', () => {
 
   test('speech starts inside the handler of the tap, with the audio mode set and nothing written', async () => {
     const phone = await openTalk();
-    const finger = { identifier: 0, pageX: 0, pageY: 0 };
+    const finger = newFinger();
     const tile = control('help');
     act(() => {
       touch(tile, 'onTouchStart', [finger], [finger]);
@@ -231,4 +232,20 @@ describe('a tile that links to a board', () => {
     await tap('go');
     expect(phone.heard()).toEqual(['go']);
   });
+});
+
+test('the second half of a double tap on Talk says nothing, and a later tap there does', async () => {
+  await launchApp({ family: 'demo' });
+  const finger = newFinger();
+  async function tapSamePlace(name, thenWait) {
+    const element = control(name);
+    act(() => touch(element, 'onTouchStart', [finger], [finger]));
+    act(() => touch(element, 'onTouchEnd', [finger], []));
+    await wait(thenWait);
+  }
+  await tapSamePlace('Talk', 150);
+  await tapSamePlace('want', 600);
+  expect(sentence()).toEqual([]);
+  await tapSamePlace('want', 0);
+  expect(sentence()).toEqual(['want']);
 });

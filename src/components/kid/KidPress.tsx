@@ -7,18 +7,17 @@ import {
   type ReactNode,
   type RefObject,
 } from 'react';
-import { Platform, StyleSheet, View, type PointerEvent, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { NO_AIDS, type Point } from '@/services/touch/fingers';
 import { pressedLook } from '@/theme';
 import type { TouchAids } from '@/types/family';
 
+import { activation } from './activation';
 import { HoldFill } from './HoldFill';
 import { CurrentSurface, type SurfaceTarget } from './TouchSurface';
 
 const MOUSE = 'mouse';
-// iOS has its own tap, and would read this out on every tile as an extra action.
-const ACTIONS = Platform.select({ android: [{ name: 'activate' }] });
 
 const CurrentScrollFrame = createContext<RefObject<View | null> | null>(null);
 
@@ -93,30 +92,13 @@ export function KidPress({
 
   if (label === null) return <View ref={view} collapsable={false} style={style} />;
 
-  const activate = (): void => target.current?.select();
-  // A key or a switch clicks with no pointer. A finger's own click has been counted already.
-  const keyboard = {
-    onClick({ nativeEvent }: PointerEvent) {
-      if (!nativeEvent.detail && !nativeEvent.pointerType) activate();
-    },
-    // A browser turns keys into clicks for a button alone, and not for a tab or a checkbox.
-    onKeyDown({ key }: { key?: string }) {
-      if (role !== 'button' && (key === 'Enter' || key === ' ')) activate();
-    },
-  };
-
   return (
     <View
       ref={view}
       collapsable={false}
-      accessible
-      tabIndex={0}
-      role={role}
+      {...activation(role, () => target.current?.select())}
       aria-label={label}
       aria-disabled={disabled}
-      accessibilityActions={ACTIONS}
-      onAccessibilityAction={activate}
-      onAccessibilityTap={activate}
       onTouchStart={() => target.current && surface?.passThrough(target.current)}
       onPointerDown={({ nativeEvent: { pointerType, pageX, pageY } }) => {
         if (pointerType !== MOUSE || !target.current) return;
@@ -126,7 +108,6 @@ export function KidPress({
       onPointerLeave={({ nativeEvent }) => {
         if (nativeEvent.pointerType === MOUSE) surface?.fingers.cancel(MOUSE);
       }}
-      {...keyboard}
       {...rest}
       style={[styles.control, style, pressed && pressedLook, disabled && styles.disabled]}
     >

@@ -42,6 +42,17 @@ const targetsOnShow = new Set<Set<SurfaceTarget>>();
 const targetAt = (point: Point): SurfaceTarget | undefined =>
   [...targetsOnShow].flatMap((targets) => [...targets]).find((one) => one.contains(point));
 
+const DOUBLE_TAP = { ms: 350, distance: 20 };
+
+let lastLift: (Point & { at: number; by: Fingers }) | undefined;
+
+/** The second half of a double tap, whose first half has opened another screen under it. */
+const echoesLastScreen = ({ x, y }: Point, by: Fingers): boolean =>
+  !!lastLift &&
+  lastLift.by !== by &&
+  Math.abs(Date.now() - lastLift.at) < DOUBLE_TAP.ms &&
+  Math.hypot(x - lastLift.x, y - lastLift.y) < DOUBLE_TAP.distance;
+
 function createSurface(): Surface {
   const fingers = createFingers();
   const targets = new Set<SurfaceTarget>();
@@ -72,13 +83,16 @@ function createSurface(): Surface {
         fingers.keepOnly(down);
         for (const touch of landed) {
           const target = down.length > 1 ? targetAt(touch) : touched;
-          if (target) fingers.down(touch.id, target, touch);
+          if (target && !echoesLastScreen(touch, fingers)) fingers.down(touch.id, target, touch);
         }
       },
       onTouchMove: (event) => changedIn(event).forEach((touch) => fingers.move(touch.id, touch)),
       onTouchEnd(event) {
         landedTogether = '';
-        changedIn(event).forEach((touch) => fingers.up(touch.id));
+        for (const touch of changedIn(event)) {
+          fingers.up(touch.id);
+          lastLift = { ...touch, at: Date.now(), by: fingers };
+        }
       },
       // iOS may call off one touch, such as a palm, while the others stay.
       onTouchCancel(event) {

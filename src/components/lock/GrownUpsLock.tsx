@@ -1,11 +1,12 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { useMemo, useState, type ReactNode } from 'react';
-import { View, type PointerEvent } from 'react-native';
+import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
+import { activation } from '@/components/kid/activation';
 import { makeStyles, radius, target, useTheme } from '@/theme';
 
-export const LOCK_PRESS_MS = 2000;
+const LOCK_PRESS_MS = 2000;
 /** A finger drifts a long way in two seconds. */
 const DRIFT = 80;
 
@@ -26,25 +27,14 @@ export function GrownUpsLock({ onOpen }: { onOpen(): void }): ReactNode {
         .onFinalize(() => setHeld(false)),
     [onOpen],
   );
-  // A screen reader, a switch or a keyboard cannot hold, so for them one activation is enough.
-  const keyboard = {
-    onClick({ nativeEvent }: PointerEvent) {
-      if (!nativeEvent.detail && !nativeEvent.pointerType) onOpen();
-    },
-  };
 
   return (
     <GestureDetector gesture={longPress}>
       <View
-        accessible
-        tabIndex={0}
-        role="button"
+        // A screen reader, a switch or a keyboard cannot hold, so one activation is enough.
+        {...activation('button', onOpen)}
         aria-label="Grown-ups"
         accessibilityHint="Opens the PIN pad"
-        accessibilityActions={[{ name: 'activate' }, { name: 'longpress' }]}
-        onAccessibilityAction={onOpen}
-        onAccessibilityTap={onOpen}
-        {...keyboard}
         style={[styles.lock, held && styles.held]}
       >
         <Lock color={colors.outline} size={20} />

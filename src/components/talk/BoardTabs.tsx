@@ -1,7 +1,7 @@
 import ChevronsRight from 'lucide-react-native/icons/chevrons-right';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
-import { memo, useRef, type ReactNode } from 'react';
-import { FlatList } from 'react-native';
+import { memo, useRef, useState, type ReactNode } from 'react';
+import { ScrollView } from 'react-native';
 
 import { KidButton } from '@/components/kid/KidButton';
 import { KidPress, KidScrollFrame } from '@/components/kid/KidPress';
@@ -55,8 +55,9 @@ interface Props {
 
 export const BoardTabs = memo(function BoardTabs({ tabs, selectedId, width }: Props): ReactNode {
   const { button, tablet } = useKidArea();
-  const list = useRef<FlatList<Board>>(null);
-  const offset = useRef(0);
+  const list = useRef<ScrollView>(null);
+  const first = useRef(0);
+  const [furthest, setFurthest] = useState(0);
 
   const narrowest = (tablet ? 112 : 72) + GAP;
   const overflows = tabs.length * narrowest > width + GAP;
@@ -64,33 +65,51 @@ export const BoardTabs = memo(function BoardTabs({ tabs, selectedId, width }: Pr
   const inView = Math.max(1, Math.min(tabs.length, Math.floor(room / narrowest)));
   const pitch = Math.min(room / inView, narrowest * 1.6);
 
-  function showMore(): void {
-    const next = Math.round(offset.current / pitch) + inView;
-    offset.current = next < tabs.length ? Math.min(next, tabs.length - inView) * pitch : 0;
-    list.current?.scrollToOffset({ offset: offset.current, animated: false });
+  function noteFirst(index: number): void {
+    first.current = index;
+    setFurthest((reached) => Math.max(reached, index));
   }
+
+  function scrollTo(index: number): void {
+    noteFirst(Math.max(0, Math.min(index, tabs.length - inView)));
+    list.current?.scrollTo({ x: first.current * pitch, animated: false });
+  }
+
+  function showSelected(): void {
+    const selected = tabs.findIndex(({ id }) => id === selectedId);
+    scrollTo(Math.min(selected, Math.max(first.current, selected - inView + 1)));
+  }
+
+  function showMore(): void {
+    const next = first.current + inView;
+    scrollTo(next < tabs.length ? next : 0);
+  }
+
+  // Tabs are drawn as they come near, so that Talk opens as fast with fifty boards as with five.
+  const drawn = tabs.slice(0, furthest + 2 * inView + 2);
 
   return (
     <>
       <KidScrollFrame role="tablist" aria-label="Boards" style={{ flex: 1 }}>
-        <FlatList
+        <ScrollView
           ref={list}
           horizontal
           scrollEnabled={overflows}
           showsHorizontalScrollIndicator={false}
-          data={tabs}
-          initialNumToRender={inView}
-          initialScrollIndex={Math.max(
-            0,
-            tabs.findIndex(({ id }) => id === selectedId) - inView + 1,
-          )}
-          windowSize={5}
-          getItemLayout={(_, index) => ({ index, length: pitch, offset: index * pitch })}
-          onScroll={({ nativeEvent }) => void (offset.current = nativeEvent.contentOffset.x)}
-          renderItem={({ item }) => (
-            <BoardTab board={item} width={pitch - GAP} selected={item.id === selectedId} />
-          )}
-        />
+          contentContainerStyle={{ width: tabs.length * pitch }}
+          onContentSizeChange={showSelected}
+          scrollEventThrottle={50}
+          onScroll={({ nativeEvent }) => noteFirst(Math.round(nativeEvent.contentOffset.x / pitch))}
+        >
+          {drawn.map((board) => (
+            <BoardTab
+              key={board.id}
+              board={board}
+              width={pitch - GAP}
+              selected={board.id === selectedId}
+            />
+          ))}
+        </ScrollView>
       </KidScrollFrame>
       {overflows && (
         <KidButton label="More boards" caption="Boards" icon={ChevronsRight} onPress={showMore} />
