@@ -8,6 +8,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useBurrow } from '@/hooks/useBurrow';
 import { useRecord } from '@/hooks/useRecord';
+import { localTime, timeInWords } from '@/services/clock';
 import { diagnosticsRecord, type Fault } from '@/services/diagnostics/log';
 
 const WHAT_HAPPENED: Record<Fault['area'], string> = {
@@ -23,9 +24,10 @@ const WHAT_HAPPENED: Record<Fault['area'], string> = {
 };
 
 export default function ErrorLogScreen(): ReactNode {
-  const { system } = useBurrow().device;
+  const uses24HourClock = useBurrow().device.system.uses24HourClock();
   const faults = useRecord(diagnosticsRecord);
-  const when = `d MMM yyyy, ${system.uses24HourClock() ? 'HH:mm' : 'h:mm aaa'}`;
+  const when = (at: Fault['at']): string =>
+    `${format(at, 'd MMM yyyy')}, ${timeInWords(localTime(at), uses24HourClock)}`;
   return (
     <Screen title="Error log">
       {faults?.length === 0 && (
@@ -40,7 +42,7 @@ export default function ErrorLogScreen(): ReactNode {
           {faults.map(({ at, area, kind }, index) => (
             <View key={index} accessible>
               <Text bold>{WHAT_HAPPENED[area]}</Text>
-              <Text size="small" tone="quiet">{`${format(at, when)} · ${kind}`}</Text>
+              <Text size="small" tone="quiet">{`${when(at)} · ${kind}`}</Text>
             </View>
           ))}
         </Card>

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { DEMO, PREMIUM } from '@/services/billing/plan';
+import { timeInWords } from '@/services/clock';
 import { libraryAsset } from '@/services/pictures/paths';
 import { createRecords } from '@/services/records/records';
 import { newStep } from '@/services/routine/blanks';
@@ -11,7 +12,6 @@ import { routineRecord } from '@/services/routine/records';
 import { lengthsOnOffer, valuesOf } from '@/services/routine/stepForm';
 import { moveStep, saveStep, skipStep } from '@/services/routine/steps';
 import { daysInWords } from '@/services/routine/weekdays';
-import { timeInWords } from '@/services/routine/wording';
 
 import { createFakeDisk } from '../../../test/fakeDisk';
 

@@ -13,19 +13,20 @@ import { Point } from '@/components/ui/Point';
 import { Text } from '@/components/ui/Text';
 import { useBurrow } from '@/hooks/useBurrow';
 import type { BackupSummary } from '@/services/backup/checkBackup';
+import { localTime, timeInWords } from '@/services/clock';
 import { counted } from '@/services/text';
 
 import { MissingFiles } from './MissingFiles';
 
 export function BackupContents({ summary }: { summary: BackupSummary }): ReactNode {
   const { savedAt, childName, boards, tiles, steps, files, checkIns, missingFiles } = summary;
-  const clock = useBurrow().device.system.uses24HourClock() ? 'HH:mm' : 'h:mm aaa';
+  const time = timeInWords(localTime(savedAt), useBurrow().device.system.uses24HourClock());
   const words = `${counted(boards, 'board')} with ${counted(tiles, 'tile')}`;
   return (
     <>
       <View>
         {!!childName && <Text bold>{childName}</Text>}
-        <Text tone="quiet">{format(savedAt, `'Saved on' d MMMM yyyy 'at' ${clock}`)}</Text>
+        <Text tone="quiet">{`Saved on ${format(savedAt, 'd MMMM yyyy')} at ${time}`}</Text>
       </View>
       <Section icon={Archive} title="What it holds">
         <Point icon={UserRound}>The profile and settings</Point>

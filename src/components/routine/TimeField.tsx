@@ -1,4 +1,3 @@
-import { lightFormat } from 'date-fns/lightFormat';
 import Clock from 'lucide-react-native/icons/clock';
 import { useRef, useState, type ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
@@ -7,8 +6,8 @@ import { Button } from '@/components/ui/Button';
 import { Wrap } from '@/components/ui/Chip';
 import { Labelled } from '@/components/ui/Field';
 import { useBurrow } from '@/hooks/useBurrow';
+import { localTime, timeInWords } from '@/services/clock';
 import type { StepValues } from '@/services/routine/stepForm';
-import { timeInWords } from '@/services/routine/wording';
 
 const FIRST_GUESS = '08:00';
 /** The picker needs a date. Today will not do: when the clocks go forward, it lacks an hour. */
@@ -29,7 +28,7 @@ export function TimeField({ control }: { control: Control<StepValues> }): ReactN
 
   function choose(moment: Date): void {
     isGuess.current = false;
-    onChange(lightFormat(moment, 'HH:mm'));
+    onChange(localTime(moment));
   }
 
   function remove(): void {

@@ -1,5 +1,6 @@
 import { newId } from '@/services/ids';
 import { libraryPath } from '@/services/pictures/paths';
+import { newStep } from '@/services/routine/blanks';
 import { newBoard, newTile } from '@/services/talk/blanks';
 import { WORD_CLASSES, type WordClass } from '@/services/talk/wordClasses';
 import type { Routine } from '@/types/routine';
@@ -49,18 +50,14 @@ export function sampleRoutine(): Routine {
   const morning = { id: newId(), name: 'Morning', color: WORD_CLASSES.people.fill };
   return {
     categories: [morning],
-    steps: SAMPLE_STEPS.map((label, position) => ({
-      id: newId(),
-      categoryId: morning.id,
-      label,
-      imagePath: pictureOf(label),
-      audioPath: null,
-      time: null,
-      weekdays: [0, 1, 2, 3, 4, 5, 6],
-      minutes: null,
-      skippedOn: null,
-      position,
-      isSample: true,
-    })),
+    steps: SAMPLE_STEPS.map((label, position) =>
+      newStep({
+        categoryId: morning.id,
+        label,
+        imagePath: pictureOf(label),
+        position,
+        isSample: true,
+      }),
+    ),
   };
 }

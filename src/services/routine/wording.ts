@@ -1,13 +1,7 @@
+import { timeInWords } from '@/services/clock';
 import type { RoutineCategory, RoutineStep } from '@/types/routine';
 
 import { daysInWords } from './weekdays';
-
-/** "HH:mm" in the form of the device's clock. */
-export function timeInWords(time: string, uses24HourClock: boolean): string {
-  if (uses24HourClock) return time;
-  const hour = Number(time.slice(0, 2));
-  return `${hour % 12 || 12}${time.slice(2)}\u00A0${hour < 12 ? 'am' : 'pm'}`;
-}
 
 export function dotted(...parts: (string | null | undefined | false)[]): string {
   return parts.filter(Boolean).join(' · ');

@@ -3,7 +3,7 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
 import { localDate, monthOf } from '@/services/calendar';
-import { timeInWords } from '@/services/routine/wording';
+import { localTime, timeInWords } from '@/services/clock';
 import type { CheckIn } from '@/types/tracker';
 
 export function daysBefore(date: string, count: number): string {
@@ -35,5 +35,5 @@ export function dayName(date: string, today: string): string {
 export function timeOf({ date, createdAt }: CheckIn, uses24HourClock: boolean): string {
   const written = new Date(createdAt);
   if (localDate(written) !== date) return 'Added on another day';
-  return timeInWords(format(written, 'HH:mm'), uses24HourClock);
+  return timeInWords(localTime(written), uses24HourClock);
 }
