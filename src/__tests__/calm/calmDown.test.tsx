@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { eraseContent } from '@/services/family/erase';
 import { createBurrow } from '@/store/createBurrow';
@@ -180,6 +181,17 @@ describe('box breathing', () => {
     expect(screen.getByText('Breathe out')).toBeTruthy();
     expect(screen.getByRole('img', { name: 'Breath 1 of 10' })).toBeTruthy();
     expect([phone.heard(), phone.world.haptics]).toEqual([[], 0]);
+  });
+
+  test.each([
+    [false, ['3 breaths', 'Breathe in', 'Hold']],
+    [true, ['3 breaths']],
+  ])('with the spoken cue %s, a screen reader says %j', async (breathingVoice, said) => {
+    await openBreathing({ breathingVoice });
+    const announce = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+    await tap('Fewer breaths', 'Start');
+    await breathe(1);
+    expect(announce.mock.calls.flat()).toEqual(said);
   });
 
   test('it never talks over a child who has gone to Talk', async () => {

@@ -47,9 +47,7 @@ export function BreathingCue({ countdown }: { countdown: Countdown }): ReactNode
 
   return (
     <>
-      <View aria-live={breathingVoice ? 'off' : 'polite'}>
-        <Caption>{label}</Caption>
-      </View>
+      <Caption live={breathingVoice ? undefined : 'alert'}>{label}</Caption>
       <BreathDots cycles={phases / PHASES.length} begun={Math.floor(phase / PHASES.length) + 1} />
     </>
   );

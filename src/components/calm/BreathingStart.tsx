@@ -41,9 +41,7 @@ export function BreathingStart({ cycles, onCycles, onStart }: Props): ReactNode 
       }
       caption={
         <>
-          <View aria-live="polite">
-            <Caption>{counted(cycles, 'breath')}</Caption>
-          </View>
+          <Caption live="status">{counted(cycles, 'breath')}</Caption>
           <BreathDots cycles={cycles} begun={0} />
         </>
       }

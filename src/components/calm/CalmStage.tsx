@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { KidRow } from '@/components/kid/KidScreen';
@@ -44,13 +44,13 @@ export function CalmStage({ figure, caption, children }: Props): ReactNode {
   );
 }
 
-export function Caption({ children }: { children: string }): ReactNode {
+export function Caption(
+  props: Pick<ComponentProps<typeof FittedLabel>, 'children' | 'live'>,
+): ReactNode {
   const { button, tablet } = useKidArea();
   const { panel } = useStage();
   return (
-    <FittedLabel width={panel} height={button - space.md} size={tablet ? 48 : 32}>
-      {children}
-    </FittedLabel>
+    <FittedLabel width={panel} height={button - space.md} size={tablet ? 48 : 32} {...props} />
   );
 }
 

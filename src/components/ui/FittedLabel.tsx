@@ -5,6 +5,8 @@ import { fitLabel, LINE_HEIGHT } from '@/services/talk/labelFit';
 import { useTheme } from '@/theme';
 import { fontStyle } from '@/theme/fonts';
 
+import { LiveText } from './Text';
+
 interface Props {
   children: string;
   width: number;
@@ -14,6 +16,8 @@ interface Props {
   size: number;
   color?: string;
   align?: 'center' | 'left';
+  /** A screen reader says a status when it changes, and an alert as it appears too. */
+  live?: 'status' | 'alert';
 }
 
 /** A label in a box that never grows: it shrinks, and is then cut after two lines. */
@@ -24,11 +28,15 @@ export function FittedLabel({
   size,
   color,
   align = 'center',
+  live,
 }: Props): ReactNode {
   const theme = useTheme();
   const { fontSize, lines } = fitLabel(children, { width, height }, size * theme.fontScale);
+  const Base = live ? LiveText : Text;
   return (
-    <Text
+    <Base
+      role={live}
+      aria-live={live && 'polite'}
       allowFontScaling={false}
       numberOfLines={lines}
       style={[
@@ -44,7 +52,7 @@ export function FittedLabel({
       ]}
     >
       {children}
-    </Text>
+    </Base>
   );
 }
 

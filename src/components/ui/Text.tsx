@@ -18,7 +18,7 @@ interface Props extends TextProps {
 }
 
 /** Neither phone honours `aria-live` on text, so this tells the screen reader itself. */
-function LiveText(props: TextProps): ReactNode {
+export function LiveText(props: TextProps): ReactNode {
   const words = Children.toArray(props.children)
     .filter((part) => typeof part !== 'object')
     .join('')
