@@ -9,7 +9,7 @@ const generated = (file: string): Buffer => readFileSync(path.join(ASSETS, 'gene
 
 const APP_ART = [
   ...['mascot', 'mascot-waiting', 'mascot-resting', 'mascot-puzzled'],
-  ...['home-talk', 'home-routine', 'home-calm', 'calm-timer', 'calm-breathe', 'calm-locked'],
+  ...['home-talk', 'home-routine', 'home-calm'],
 ];
 
 const entries = readCatalogue().flatMap((topic) => topic.entries);
