@@ -24,8 +24,8 @@ export default function TrackerPatternsScreen(): ReactNode {
       {!!patterns?.daysLogged && (
         <>
           <Text size="small" tone="quiet">
-            Noticed in the {counted(patterns.daysLogged, 'day')} that you logged. This shows what
-            went together, not why.
+            From {counted(patterns.daysLogged, 'day')} of check-ins. This shows what went together,
+            not why.
           </Text>
           <FrequentEntries list="helps" tallies={patterns.helps} />
           <FrequentEntries list="challenges" tallies={patterns.challenges} />

@@ -145,3 +145,12 @@ test('the tag with the widest difference comes first', () => {
     'On days tagged “bus”, mood was lower.',
   ]);
 });
+
+test('mood and stress that lean the same way are said together', () => {
+  const days = onDays(
+    ...[7, 7, 7, 9, 9, 9].map((sleepHours) => ({ sleepHours, mood: 3, stress: 2 })),
+  );
+  expect(patternsOf(days).sleep).toMatchObject([
+    { noticed: 'After longer sleep, mood and stress were about the same.' },
+  ]);
+});

@@ -62,16 +62,20 @@ function leaning(contrast: Contrast): string {
   return gap > 0 ? 'higher' : 'lower';
 }
 
+/** Such as "mood was higher and stress was lower", or "mood and stress were higher". */
+function findings(contrasts: Contrast[]): string {
+  const [first, second] = contrasts.map(leaning);
+  if (first === second) return `${COMPARED.join(' and ')} were ${first}`;
+  return contrasts.map((contrast) => `${contrast.measure} was ${leaning(contrast)}`).join(' and ');
+}
+
 /** One comparison, or none where there are too few days. `when` describes the first group. */
 function compare(when: string, first: Group, second: Group): Comparison[] {
   const contrasts = COMPARED.flatMap((measure): Contrast[] => {
     const [a, b] = [sideOf(first, measure), sideOf(second, measure)];
     return a && b ? [{ measure, sides: [a, b] }] : [];
   });
-  const findings = contrasts.map((contrast) => `${contrast.measure} was ${leaning(contrast)}`);
-  return contrasts.length > 0
-    ? [{ noticed: `${when}, ${findings.join(' and ')}.`, contrasts }]
-    : [];
+  return contrasts.length > 0 ? [{ noticed: `${when}, ${findings(contrasts)}.`, contrasts }] : [];
 }
 
 interface Halves {
