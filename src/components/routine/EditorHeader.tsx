@@ -64,7 +64,6 @@ export function EditorHeader({ day, showing, onShow }: Props): ReactNode {
       {count > 0 && (
         <Choice<Showing>
           label="Show"
-
           options={[
             { value: 'all', label: 'All steps' },
             { value: 'today', label: 'Today' },
@@ -78,13 +77,7 @@ export function EditorHeader({ day, showing, onShow }: Props): ReactNode {
         <Choice label="Day" options={WEEK} value={weekday} onChange={onShow} />
       )}
       {showing === 'today' && day.tickedIds.length > 0 && (
-        <Button
-          label="Clear today’s ticks"
-          kind="secondary"
-          icon={Eraser}
-
-          onPress={clear}
-        />
+        <Button label="Clear today’s ticks" kind="secondary" icon={Eraser} onPress={clear} />
       )}
     </>
   );

@@ -43,12 +43,12 @@ export function StepFace({ step, detail, done, ...size }: Props): ReactNode {
       ? Math.min(width - check * 1.6, height - labelHeight - detailHeight - space.sm)
       : Math.min(height, width * (height > 100 ? 0.42 : 0.28)),
   );
-  const words = stacked ? width : width - check - space.md - (step.imagePath ? picture : 0);
+  const words = stacked ? width : width - check - space.md - (step.imagePath ? picture : space.sm);
 
   return (
     <View style={[styles.face, !stacked && styles.line, size]}>
       {step.imagePath && <Picture path={step.imagePath} size={picture} />}
-      <View style={{ width: words }}>
+      <View style={[{ width: words }, !stacked && !step.imagePath && styles.indented]}>
         <FittedLabel
           align={stacked ? 'center' : 'left'}
           width={words}
@@ -88,6 +88,7 @@ export function StepFace({ step, detail, done, ...size }: Props): ReactNode {
 const useStyles = makeStyles(({ colors }) => ({
   face: { alignItems: 'center', justifyContent: 'center', gap: space.xs, padding: space.xs },
   line: { flexDirection: 'row', justifyContent: 'space-around' },
+  indented: { marginStart: space.sm + space.xs },
   check: {
     alignItems: 'center',
     justifyContent: 'center',
