@@ -183,7 +183,9 @@ describe('sets', () => {
     ['nothing', true, []],
     ['ways back', true, [{ label: 'Home', action: ':home' }, linkTo('food', 'food.obf')]],
     ['more keys', true, [linkTo('123', 'digits.obf')]],
-    ['a word', false, ['oops']],
+    ['a stray word', true, [...Array(9).fill(KEY), 'oops']],
+    ['a hidden way on', true, [{ ...linkTo('faces', 'faces.obf'), hidden: true }]],
+    ['as many words as it had keys', false, ['oops']],
     ['the only way to some words', false, [linkTo('faces', 'faces.obf')]],
   ])('the link to a keyboard that is left with %s is hidden: %s', async (_, hidden, rest) => {
     const { tiles, tally } = await importBoards(

@@ -19,8 +19,8 @@ export interface Converted {
   links: Map<Tile, ObfLink | 'home'>;
   /** The tiles whose button has no words, and whose label is a stand-in. */
   unnamed: Tile[];
-  /** Some of its buttons were spelling keys or controls. */
-  lostKeys: boolean;
+  /** How many of its buttons were spelling keys or controls. */
+  lostKeys: number;
 }
 
 interface Context {
@@ -66,7 +66,7 @@ export async function convertBoard(obf: ObfBoard, context: Context): Promise<Con
     source: { name, id: obf.id },
     links: new Map(),
     unnamed: [],
-    lostKeys: false,
+    lostKeys: 0,
   };
 
   async function tileFor(
@@ -104,7 +104,7 @@ export async function convertBoard(obf: ObfBoard, context: Context): Promise<Con
     const purpose = purposeOf(button);
     if (purpose === 'spellingKeys' || purpose === 'controlKeys') {
       tally[purpose] += 1;
-      converted.lostKeys = true;
+      converted.lostKeys += 1;
       continue;
     }
     const link = { home: 'home' as const, link: button.load_board, word: undefined }[purpose];

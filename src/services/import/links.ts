@@ -1,13 +1,17 @@
+import type { Tile } from '@/types/talk';
+
 import type { BoardFile } from './boardFile';
 import type { Converted } from './convertBoard';
 import type { ObfLink } from './schema';
 
 type Targets = Map<string, Set<string | null>>;
 
-const targetsOf = (boards: Converted[]): Targets =>
-  new Map(
-    boards.map(({ board, tiles }) => [board.id, new Set(tiles.map((tile) => tile.linkBoardId))]),
-  );
+const isShown = (tile: Tile): boolean => !tile.hidden;
+
+function targetsOf(boards: Converted[], counts: (tile: Tile) => boolean = () => true): Targets {
+  const linkedTo = (tiles: Tile[]) => new Set(tiles.filter(counts).map((tile) => tile.linkBoardId));
+  return new Map(boards.map(({ board, tiles }) => [board.id, linkedTo(tiles)]));
+}
 
 /** The ids of the boards that a child can reach from this one, its own among them. */
 function reachedFrom(start: Converted, targets: Targets): Set<string> {
@@ -16,20 +20,25 @@ function reachedFrom(start: Converted, targets: Targets): Set<string> {
   return reached;
 }
 
+/** A keyboard often has a stray word among its keys, which is not worth a board of gaps. */
+function wasKeyboard({ tiles, links, lostKeys }: Converted): boolean {
+  const words = tiles.filter((tile) => isShown(tile) && !links.has(tile));
+  return lostKeys > 9 * words.length;
+}
+
 /** Hides each tile that opens what was a keyboard, unless words lie beyond it. Gives how many. */
 function hideDeadEnds(boards: Converted[], root: Converted): number {
-  const isBare = (one: Converted): boolean =>
-    one !== root && one.lostKeys && one.tiles.every((tile) => tile.hidden || one.links.has(tile));
-  const bare = boards.filter(isBare);
-  const fromBare = targetsOf(bare);
-  const reachedAnyway = reachedFrom(root, targetsOf(boards.filter((one) => !isBare(one))));
+  const bare = boards.filter((one) => one !== root && wasKeyboard(one));
+  const others = boards.filter((one) => !bare.includes(one));
+  const fromBare = targetsOf(bare, isShown);
+  const reachedAnyway = reachedFrom(root, targetsOf(others, isShown));
   const leadsNowhere = (one: Converted): boolean =>
     [...reachedFrom(one, fromBare)].every((id) => fromBare.has(id) || reachedAnyway.has(id));
   const deadEnds = new Set(bare.filter(leadsNowhere).map(({ board }) => board.id));
 
   const openers = boards
     .flatMap(({ board, tiles }) => (deadEnds.has(board.id) ? [] : tiles))
-    .filter(({ hidden, linkBoardId }) => !hidden && deadEnds.has(linkBoardId ?? ''));
+    .filter((tile) => isShown(tile) && deadEnds.has(tile.linkBoardId ?? ''));
   for (const tile of openers) tile.hidden = true;
   return openers.length;
 }

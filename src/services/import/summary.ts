@@ -12,7 +12,7 @@ const ADDED: Lines = {
   unnamedSounds: (n) => `${counted(n, 'sound')} with no label, called “${STAND_INS.sound}” for now`,
   wordlessTiles: (n) =>
     `${counted(n, 'tile')} with nothing to say, hidden as “${STAND_INS.other}” for you to name`,
-  deadEndLinks: (n) => `${counted(n, 'link')} to a board left with no words, hidden for now`,
+  deadEndLinks: (n) => `${counted(n, 'link')} to a keyboard, hidden since its keys are left out`,
   unlinkedBoards: (n) => `${counted(n, 'board')} that no tile leads to, kept in Boards for you`,
 };
 
