@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { Plan } from '@/services/billing/plan';
 import type { Edit } from '@/services/records/transaction';
-import { tilesRecord } from '@/services/talk/records';
+import { LONGEST_LABEL, tilesRecord } from '@/services/talk/records';
 import { characters, lineOfText } from '@/services/text';
 import type { Tile } from '@/types/talk';
 
@@ -18,7 +18,7 @@ export function roomFor(usual: number, saved: string | null): number {
 
 export function tileForm(tile: Tile): z.ZodType<TileValues, TileValues> {
   return z.object({
-    label: lineOfText(roomFor(30, tile.label), 'Type the word for this tile.'),
+    label: lineOfText(roomFor(LONGEST_LABEL, tile.label), 'Type the word for this tile.'),
     spokenAs: lineOfText(roomFor(200, tile.spokenAs)),
     imagePath: z.string().nullable(),
     audioPath: z.string().nullable(),

@@ -1,12 +1,11 @@
 import { colord, extend } from 'colord';
 import names from 'colord/plugins/names';
 
+import { LONGEST_LABEL } from '@/services/talk/records';
 import { WORD_CLASSES } from '@/services/talk/wordClasses';
 import { characters, tidy } from '@/services/text';
 
 import { translations, type ObfBoard, type ObfButton } from './schema';
-
-const LONGEST_LABEL = 30;
 
 /** The labels of buttons that have no words. */
 export const STAND_INS = { sound: 'Sound', other: 'No label' };

@@ -6,6 +6,7 @@ import type { Board, Tile } from '@/types/talk';
 
 import { boardsFor, boardsLeftIn } from './lostBoards';
 
+export const LONGEST_LABEL = 30;
 export const MAX_COLUMNS = 24;
 export const MAX_ROWS = 24;
 /** The slots of one board. It keeps a record well under the 2 MB that Android can read. */

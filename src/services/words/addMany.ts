@@ -8,7 +8,7 @@ import * as field from '@/services/records/fields';
 import { Refusal } from '@/services/records/saveFailure';
 import type { Edit } from '@/services/records/transaction';
 import { newTile } from '@/services/talk/blanks';
-import { boardsRecord, MAX_SLOTS, tilesRecord } from '@/services/talk/records';
+import { boardsRecord, LONGEST_LABEL, MAX_SLOTS, tilesRecord } from '@/services/talk/records';
 import { WORD_CLASSES } from '@/services/talk/wordClasses';
 import { characters } from '@/services/text';
 import type { Board, Tile } from '@/types/talk';
@@ -16,7 +16,6 @@ import type { Board, Tile } from '@/types/talk';
 import { splitList } from './splitList';
 import { knownPicture, wordClassOf } from './wordClassOf';
 
-export const LONGEST_LABEL = 30;
 /** Several times what a full board needs. */
 const LONGEST_LIST = 100_000;
 

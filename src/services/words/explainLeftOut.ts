@@ -1,8 +1,8 @@
 import type { Plan } from '@/services/billing/plan';
-import { MAX_SLOTS } from '@/services/talk/records';
+import { LONGEST_LABEL, MAX_SLOTS } from '@/services/talk/records';
 import { characters, counted } from '@/services/text';
 
-import { LONGEST_LABEL, type LeftOut } from './addMany';
+import type { LeftOut } from './addMany';
 
 const MOST_NAMED = 5;
 
