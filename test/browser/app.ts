@@ -92,7 +92,9 @@ export const test = base.extend<{ app: App }, { site: string }>({
   async app({ page, site }, provide) {
     const faults: string[] = [];
     page.on('pageerror', (error) => faults.push(String(error.stack)));
-    page.on('request', (request) => {
+    page.on('websocket', (socket) => faults.push(socket.url()));
+    // The context also sees a page that a link has opened.
+    page.context().on('request', (request) => {
       const url = request.url();
       const isOwn = url.startsWith(`${site}/`) || /^(blob|data):/.test(url);
       if (!isOwn || request.method() !== 'GET') faults.push(`${request.method()} ${url}`);
