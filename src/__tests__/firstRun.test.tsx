@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { profileRecord } from '@/services/family/records';
 import { routineRecord } from '@/services/routine/records';
@@ -10,6 +11,7 @@ import {
   hasControl,
   launchApp,
   openPinPad,
+  pressAndroidBack,
   tap,
   type,
   unlock,
@@ -72,6 +74,15 @@ test('a missing or overlong name is refused beside its field', async () => {
   await type('Child’s name', 'x'.repeat(41));
   await tap('Continue');
   expect(screen.getByRole('alert', { name: 'Use 40 characters or fewer.' })).toBeVisible();
+});
+
+test('going back a step keeps the name, by Android’s own Back too', async () => {
+  await launchApp();
+  await choosePin('2468');
+  await type('Child’s name', 'Sam');
+  await tap('Continue');
+  await (Platform.OS === 'android' ? pressAndroidBack() : tap('Back'));
+  expect(screen.getByLabelText('Child’s name')).toHaveDisplayValue('Sam');
 });
 
 test('an interrupted first run resumes behind the PIN', async () => {

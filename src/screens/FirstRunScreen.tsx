@@ -12,11 +12,16 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Screen } from '@/components/ui/Screen';
 import { Toggle } from '@/components/ui/Toggle';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useBurrow, useBurrowState } from '@/hooks/useBurrow';
 import { useOneAtATime } from '@/hooks/useOneAtATime';
 import { useSave } from '@/hooks/useSave';
 import { profileForm, welcomeChild, type ProfileValues } from '@/services/family/profile';
 import type { ScreenProps } from '@/types/routes';
+
+type Step = 'note' | 'pin' | 'child' | 'tip';
+
+const STEP_BEFORE: Partial<Record<Step, Step>> = { pin: 'note', tip: 'child' };
 
 /** One screen for all the steps, so that the name and photo outlast the lock falling. */
 export default function FirstRunScreen({ navigation }: ScreenProps<'FirstRun'>): ReactNode {
@@ -24,7 +29,7 @@ export default function FirstRunScreen({ navigation }: ScreenProps<'FirstRun'>):
   const needsPin = useBurrowState((state) => state.stage === 'needsPin');
   const unlocked = useBurrowState((state) => state.unlocked);
   const save = useSave();
-  const [step, setStep] = useState<'note' | 'pin' | 'child' | 'tip'>(needsPin ? 'note' : 'child');
+  const [step, setStep] = useState<Step>(needsPin ? 'note' : 'child');
   // A family that has been here before, as after deleting everything, is asked about the samples.
   const [isReturning] = useState(!needsPin);
   const [withSamples, setWithSamples] = useState(true);
@@ -32,6 +37,10 @@ export default function FirstRunScreen({ navigation }: ScreenProps<'FirstRun'>):
     resolver: zodResolver(profileForm),
     defaultValues: { name: '', photoPath: null },
   });
+
+  const stepBefore = STEP_BEFORE[step];
+  const back = stepBefore ? () => setStep(stepBefore) : null;
+  useAndroidBack(back);
 
   function afterPin(): void {
     setStep('child');
@@ -62,7 +71,7 @@ export default function FirstRunScreen({ navigation }: ScreenProps<'FirstRun'>):
   }
   if (step === 'pin') {
     return (
-      <Screen title="Your parent PIN" onBack={() => setStep('note')}>
+      <Screen title="Your parent PIN" onBack={back}>
         <ChoosePin onSaved={afterPin} />
       </Screen>
     );
@@ -78,7 +87,7 @@ export default function FirstRunScreen({ navigation }: ScreenProps<'FirstRun'>):
     return (
       <Screen
         title="Your way back in"
-        onBack={() => setStep('child')}
+        onBack={back}
         footer={<Button label="Finish" busy={finishing} onPress={finish} />}
       >
         <LockTip />

@@ -1,12 +1,12 @@
-import { useFocusEffect } from '@react-navigation/native';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Lock from 'lucide-react-native/icons/lock';
 import Settings from 'lucide-react-native/icons/settings';
 import Sprout from 'lucide-react-native/icons/sprout';
-import { useCallback, type ReactNode } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useRef, useState, type ReactNode } from 'react';
+import { View, type LayoutRectangle, type ScrollView } from 'react-native';
 
 import { DamageNotices } from '@/components/settings/DamageNotices';
 import { SilenceNotices } from '@/components/settings/SilenceNotices';
@@ -15,42 +15,42 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useBurrowState } from '@/hooks/useBurrow';
 import { usePlan } from '@/hooks/usePlan';
 import { useResumeDraft } from '@/hooks/useResumeDraft';
 import { useTrackerRoute } from '@/hooks/useTrackerRoute';
+import { space } from '@/theme';
 import type { ScreenProps } from '@/types/routes';
-
-/** With no screen beneath this one, Android's Back would otherwise close the app. */
-function useAndroidBack(onBack: () => void): void {
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== 'android') return;
-      const presses = BackHandler.addEventListener('hardwareBackPress', () => {
-        onBack();
-        return true;
-      });
-      return () => presses.remove();
-    }, [onBack]),
-  );
-}
 
 export default function ParentHomeScreen({ navigation }: ScreenProps<'ParentHome'>): ReactNode {
   const lock = useBurrowState((state) => state.lock);
   const plan = usePlan();
   const trackerRoute = useTrackerRoute();
+  const page = useRef<ScrollView>(null);
+  const [notices, setNotices] = useState<LayoutRectangle>();
   useResumeDraft();
   useAndroidBack(lock);
 
   return (
     <Screen
       title="Parent mode"
+      titleLines={1}
       onBack={null}
+      scrollRef={page}
+      action={
+        !!notices?.height && (
+          <Button
+            label="Show notices"
+            kind="danger"
+            icon={TriangleAlert}
+            iconOnly
+            onPress={() => page.current?.scrollTo({ y: notices.y, animated: false })}
+          />
+        )
+      }
       footer={<Button label="Back to Kid mode" icon={Lock} onPress={lock} />}
     >
-      <SilenceNotices />
-      <DamageNotices />
-      <LapseNotice />
       <Card flush>
         <Row
           label="Boards"
@@ -85,6 +85,15 @@ export default function ParentHomeScreen({ navigation }: ScreenProps<'ParentHome
           onPress={() => navigation.navigate('Subscription')}
         />
       </Card>
+      {/* A notice can arrive seconds late. Above the rows it would move them under the finger. */}
+      <View
+        style={{ gap: space.md }}
+        onLayout={({ nativeEvent }) => setNotices(nativeEvent.layout)}
+      >
+        <SilenceNotices />
+        <DamageNotices />
+        <LapseNotice />
+      </View>
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
@@ -23,6 +23,7 @@ interface Props {
   footer?: ReactNode;
   /** False where the child is a list that scrolls itself. Give that list `pageContent`. */
   scroll?: boolean;
+  scrollRef?: Ref<ScrollView>;
 }
 
 /** A parent screen: a header, a column of cards, and perhaps a footer. */
@@ -34,6 +35,7 @@ export function Screen({
   action,
   footer,
   scroll = true,
+  scrollRef,
 }: Props): ReactNode {
   const navigation = useNavigation();
   const { unlockWatch } = useBurrow();
@@ -57,6 +59,7 @@ export function Screen({
         </View>
         {scroll ? (
           <ScrollView
+            ref={scrollRef}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={pageContent}
