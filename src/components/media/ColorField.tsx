@@ -8,9 +8,10 @@ import {
   type FieldPathByValue,
   type FieldValues,
 } from 'react-hook-form';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Wrap } from '@/components/ui/Chip';
+import { Choosable } from '@/components/ui/Choosable';
 import { Labelled } from '@/components/ui/Field';
 import { Text } from '@/components/ui/Text';
 import { tileColors } from '@/services/talk/tileColors';
@@ -57,7 +58,7 @@ export function ColorField<Values extends FieldValues>({
         {colors.map(({ fill, label, spoken }) => {
           const look = tileColors(fill, highContrast);
           return (
-            <Pressable
+            <Choosable
               key={fill}
               role="radio"
               aria-label={spoken ?? label}
@@ -77,7 +78,7 @@ export function ColorField<Values extends FieldValues>({
               <Text size="small" style={{ color: look.text, flexShrink: 1 }}>
                 {label}
               </Text>
-            </Pressable>
+            </Choosable>
           );
         })}
       </Wrap>

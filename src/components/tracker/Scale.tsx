@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
+import { Choosable } from '@/components/ui/Choosable';
 import { Text } from '@/components/ui/Text';
 import { makeStyles, pressedLook, radius, space, target } from '@/theme';
 
@@ -56,12 +57,12 @@ export function ScaleStep({
 }: StepProps): ReactNode {
   const styles = useStyles();
   return (
-    <Pressable
+    <Choosable
       role={role}
       aria-label={name}
       aria-checked={selected}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={({ pressed }) => [
         styles.step,
         // Rounded down, or the last step of a row may wrap by a fraction of a point.
@@ -71,7 +72,7 @@ export function ScaleStep({
       ]}
     >
       <View style={[styles.face, selected && styles.selected]}>{children}</View>
-    </Pressable>
+    </Choosable>
   );
 }
 

@@ -1,9 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { Pressable, View, type ViewProps } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 
 import { makeStyles, pressedLook, radius, space, target, useTheme } from '@/theme';
 
+import { Choosable } from './Choosable';
 import { Labelled } from './Field';
 import { Text } from './Text';
 
@@ -29,18 +30,18 @@ export function Chip({
   const { colors } = useTheme();
   const tone = selected ? 'onPrimary' : 'text';
   return (
-    <Pressable
+    <Choosable
       role={role}
       aria-label={name ?? label}
       aria-checked={role === 'button' ? undefined : selected}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={({ pressed }) => [styles.chip, selected && styles.selected, pressed && pressedLook]}
     >
       {Icon && <Icon color={colors[tone]} size={18} />}
       <Text tone={tone} style={styles.label}>
         {label}
       </Text>
-    </Pressable>
+    </Choosable>
   );
 }
 

@@ -12,12 +12,13 @@ export function QuestionDialog(): ReactNode {
   const { title, message, confirmLabel, cancelLabel = 'Cancel', danger, answer } = question;
   return (
     <Dialog title={title} message={message} onClose={() => answer(false)}>
+      {/* The harmless answer is first, since that is where a keyboard or a switch lands. */}
+      <Button label={cancelLabel} kind="secondary" onPress={() => answer(false)} />
       <Button
         label={confirmLabel}
         kind={danger ? 'danger' : 'primary'}
         onPress={() => answer(true)}
       />
-      <Button label={cancelLabel} kind="plain" onPress={() => answer(false)} />
     </Dialog>
   );
 }

@@ -1,10 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { Pressable, View, type PressableProps } from 'react-native';
+import { View, type PressableProps } from 'react-native';
 
 import { makeStyles, radius, space, target, useTheme } from '@/theme';
 
+import { Choosable } from './Choosable';
 import { Text } from './Text';
 
 interface Props extends Pick<PressableProps, 'role' | 'aria-checked' | 'disabled' | 'onLongPress'> {
@@ -33,11 +34,11 @@ export function Row({
   const styles = useStyles();
   const { colors } = useTheme();
   return (
-    <Pressable
+    <Choosable
       role="button"
       aria-label={label}
       accessibilityHint={detail}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}
       {...rest}
     >
@@ -58,7 +59,7 @@ export function Row({
         )}
       </View>
       {trailing === undefined ? <ChevronRight color={colors.quiet} size={20} /> : trailing}
-    </Pressable>
+    </Choosable>
   );
 }
 

@@ -1,7 +1,8 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
+import { Choosable } from '@/components/ui/Choosable';
 import type { OfferedWord } from '@/services/words/addMany';
 import { makeStyles, pressedLook, radius, space, target, useTheme } from '@/theme';
 
@@ -31,17 +32,17 @@ export function OfferedTile({ word, size, onChangePicture, onToggle }: Props): R
         disabled={!ticked}
         onPress={onChangePicture}
       />
-      <Pressable
+      <Choosable
         role="checkbox"
         aria-label={label}
         aria-checked={ticked}
-        onPress={() => onToggle()}
+        onPress={onToggle}
         style={({ pressed }) => [styles.corner, pressed && pressedLook]}
       >
         <View style={[styles.box, ticked && styles.ticked]}>
           {ticked && <Check color={colors.onPrimary} size={18} strokeWidth={3} />}
         </View>
-      </Pressable>
+      </Choosable>
     </View>
   );
 }
