@@ -14,6 +14,15 @@ export const browserDevice: Device = {
   secrets,
   documents,
   MomentPicker: MomentInput,
+  camera: {
+    ...phone.camera,
+    // A browser's camera is a file chooser, which never asks. Blocking it for the site stands for no.
+    askPermission: () =>
+      navigator.permissions.query({ name: 'camera' }).then(
+        ({ state }) => state !== 'denied',
+        () => true,
+      ),
+  },
   biometrics: {
     enrolled: async () => 'biometric',
     scan: async (prompt) => confirm(`${prompt}\n\nOK stands for a face or finger that matches.`),

@@ -10,14 +10,14 @@ import { useOuting } from './useOuting';
 export interface PhotoPicker extends Pick<MediaField, 'replace'> {
   pick(source: 'camera' | 'library'): void;
   busy: boolean;
-  cameraDenied: boolean;
+  trouble: 'denied' | 'failed' | null;
 }
 
 export function usePhotoPicker(field: PathField): PhotoPicker {
   const { device, store, noteFault } = useBurrow();
   const outing = useOuting();
   const { replace, receive } = useMediaField(field);
-  const [cameraDenied, setCameraDenied] = useState(false);
+  const [trouble, setTrouble] = useState<PhotoPicker['trouble']>(null);
 
   const [take, busy] = useOneAtATime((fetchUri: () => Promise<string | null>) =>
     receive(async () => {
@@ -25,9 +25,7 @@ export function usePhotoPicker(field: PathField): PhotoPicker {
       return uri && receivePhoto(device, uri);
     }).catch((error: unknown) => {
       noteFault('photo', error);
-      store
-        .getState()
-        .tell('That photo could not be added. Try another, or free some space on this device.');
+      setTrouble('failed');
     }),
   );
 
@@ -38,10 +36,10 @@ export function usePhotoPicker(field: PathField): PhotoPicker {
 
   async function open(source: 'camera' | 'library'): Promise<string | null> {
     const denied = source === 'camera' && !(await device.camera.askPermission());
-    setCameraDenied(denied);
+    setTrouble(denied ? 'denied' : null);
     // A prompt left open for long lets the lock fall, and the camera must not open over Kid mode.
     return denied || !store.getState().unlocked ? null : device.camera.pick(source);
   }
 
-  return { pick: (source) => take(() => outing(() => open(source))), replace, busy, cameraDenied };
+  return { pick: (source) => take(() => outing(() => open(source))), replace, busy, trouble };
 }

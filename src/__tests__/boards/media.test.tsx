@@ -72,6 +72,17 @@ test('a full disk gives a message, keeps the form and leaves no partial file', a
   expect(await hearInTalk(phone, 'Bobo')).toEqual(['clip:a recording']);
 });
 
+test('a photo that failed says so until another is added', async () => {
+  const phone = await startTile();
+  phone.disk.full = true;
+  await tap('Take photo');
+  await wait(30_000);
+  expect(screen.getByRole('alert')).toHaveTextContent(/That photo could not be added/);
+  phone.disk.full = false;
+  await tap('Take photo');
+  expect(screen.queryByRole('alert')).toBeNull();
+});
+
 test('recording silences the voice, ends at 10 seconds, and plays in either voice mode', async () => {
   const phone = await startTile({ before: (phone) => saveSettings(phone, { voiceMode: 'tts' }) });
   await tap('Play', 'Record');
@@ -81,7 +92,7 @@ test('recording silences the voice, ends at 10 seconds, and plays in either voic
   await wait(100);
   await tap('Play');
   expect(phone.heard()).toEqual(['Bobo', 'clip:a recording']);
-  expect(screen.getByText(/choose recorded voices in Settings/)).toBeOnTheScreen();
+  expect(screen.getByText(/choose Recorded voice in Settings/)).toBeOnTheScreen();
 });
 
 test('an empty recording is refused, and the one before it stays', async () => {

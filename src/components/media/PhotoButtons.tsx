@@ -3,12 +3,12 @@ import Images from 'lucide-react-native/icons/images';
 import type { ReactNode } from 'react';
 
 import { Wrap } from '@/components/ui/Chip';
-import { PermissionNotice } from '@/components/ui/Notice';
+import { Notice, PermissionNotice } from '@/components/ui/Notice';
 import { WrapButton } from '@/components/ui/WrapButton';
 import type { PhotoPicker } from '@/hooks/usePhotoPicker';
 
 export function PhotoButtons({ picker }: { picker: PhotoPicker }): ReactNode {
-  const { pick, busy, cameraDenied } = picker;
+  const { pick, busy, trouble } = picker;
   return (
     <>
       <Wrap>
@@ -20,7 +20,13 @@ export function PhotoButtons({ picker }: { picker: PhotoPicker }): ReactNode {
           onPress={() => pick('library')}
         />
       </Wrap>
-      {cameraDenied && (
+      {trouble === 'failed' && (
+        <Notice
+          warning
+          text="That photo could not be added. Try another, or free some space on this device."
+        />
+      )}
+      {trouble === 'denied' && (
         <PermissionNotice text="Dayburrow is not allowed to use the camera. Allow it in Settings, or carry on without a photo." />
       )}
     </>

@@ -63,7 +63,7 @@ export function VoiceField<Values extends FieldValues>({
     if (!value) return `Record up to ${CLIP_SECONDS} seconds, or let this device’s voice say it.`;
     return voiceMode === 'recorded'
       ? 'Your child will hear your recording.'
-      : 'Your child will hear this recording once you choose recorded voices in Settings.';
+      : 'Your child will hear this recording once you choose Recorded voice in Settings, under Voice and sound.';
   }
 
   return (
