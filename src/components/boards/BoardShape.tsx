@@ -8,6 +8,7 @@ import { useEditedBoard } from '@/hooks/useEditedBoard';
 import { PHONE_COLUMNS, type BoardValues } from '@/services/boards/boardForm';
 import { refit } from '@/services/boards/slots';
 import { MAX_COLUMNS, MAX_ROWS, MAX_SLOTS } from '@/services/talk/records';
+import { counted } from '@/services/text';
 import type { Board, Tile } from '@/types/talk';
 
 const MOST_NAMED = 6;
@@ -15,8 +16,7 @@ const MOST_NAMED = 6;
 function warnOf(moved: Tile[]): string {
   const named = moved.slice(0, MOST_NAMED).map(({ label }) => `“${label}”`);
   const rest = moved.length > MOST_NAMED ? ` and ${moved.length - MOST_NAMED} more` : '';
-  const words = moved.length === 1 ? '1 word' : `${moved.length} words`;
-  return `${words} will move to the end of the board: ${named.join(', ')}${rest}. Your child may look in the old place at first.`;
+  return `${counted(moved.length, 'word')} will move to the end of the board: ${named.join(', ')}${rest}. Your child may look in the old place at first.`;
 }
 
 interface Props {
@@ -56,7 +56,7 @@ export function BoardShape({ control, board }: Props): ReactNode {
       )}
       <Stepper
         label="Rows shown at once"
-        hint="Fewer rows make larger tiles. Your child reaches the rest with arrows."
+        hint="Your child reaches the rest with arrows. A tall screen may show more rows, so for larger tiles choose fewer columns too."
         value={rows}
         min={1}
         max={MAX_ROWS}
