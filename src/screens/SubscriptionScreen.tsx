@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { LegalRows } from '@/components/settings/LegalRows';
+import { LimitNotice } from '@/components/subscription/LimitNotice';
 import { PlanStatus } from '@/components/subscription/PlanStatus';
 import { PremiumPoints } from '@/components/subscription/PremiumPoints';
 import { Button } from '@/components/ui/Button';
@@ -17,18 +18,20 @@ import { usePaywall } from '@/hooks/usePaywall';
 import { usePlan } from '@/hooks/usePlan';
 import type { Offer } from '@/services/billing/BillingService';
 import { RENEWAL } from '@/services/billing/wording';
+import type { ScreenProps } from '@/types/routes';
 
 const priceOf = ({ price, period }: Offer): string => `${price} a ${period}`;
 
-export default function SubscriptionScreen(): ReactNode {
+export default function SubscriptionScreen({ navigation }: ScreenProps<'Subscription'>): ReactNode {
   const { premium } = usePlan();
+  const [cameWithPremium] = useState(premium);
   const { offers, askForOffers, subscribe, restore, waiting } = usePaywall();
   const [chosenId, setChosenId] = useState<string>();
   const chosen = offers?.find(({ productId }) => productId === chosenId) ?? offers?.[0];
 
   function footer(): ReactNode {
     if (waiting) return <Waiting label="Waiting for the store" />;
-    if (premium) return null;
+    if (premium) return !cameWithPremium && <Button label="Continue" onPress={navigation.goBack} />;
     if (!offers) return <Waiting label="Getting the prices" />;
     if (!chosen) return <Button label="Try again" onPress={askForOffers} />;
     return (
@@ -41,6 +44,7 @@ export default function SubscriptionScreen(): ReactNode {
 
   return (
     <Screen title="Subscription" footer={footer()}>
+      {!premium && <LimitNotice />}
       {!premium && offers?.length === 0 && (
         <Notice warning text="The store has not given its prices. Check your connection." />
       )}
@@ -61,6 +65,9 @@ export default function SubscriptionScreen(): ReactNode {
           </View>
         </Card>
       )}
+      <Text size="small" tone="quiet">
+        {RENEWAL}
+      </Text>
       <Card flush>
         <Row
           label="Restore"
@@ -71,9 +78,6 @@ export default function SubscriptionScreen(): ReactNode {
         />
         <LegalRows />
       </Card>
-      <Text size="small" tone="quiet">
-        {RENEWAL}
-      </Text>
     </Screen>
   );
 }

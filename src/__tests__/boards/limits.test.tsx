@@ -19,6 +19,7 @@ async function expectSubscriptionFrom(...names: string[]) {
   for (const name of names) {
     await tap(name);
     expect(screen.getByRole('heading', { name: 'Subscription' })).toBeOnTheScreen();
+    expect(screen.getByText(/^The free demo has room for/)).toBeOnTheScreen();
     await tap('Back');
   }
 }
@@ -46,6 +47,16 @@ test('the demo takes a 20th tile, and opens Subscription for a 21st or a second 
   await tap('Back');
   await expectSubscriptionFrom('Add board', 'Bring back the sample words');
   expect(await savedTiles(phone)).toHaveLength(20);
+});
+
+test('subscribing at a limit leads back to the board, which then takes the tile', async () => {
+  const phone = await openMyWords({ before: (phone) => growTo(phone, 20) });
+  await tap('Add tile', 'Subscribe');
+  expect(screen.queryByText(/^The free demo has room for/)).toBeNull();
+  await tap('Continue', 'Add tile');
+  await type('Label', 'park');
+  await tap('Save');
+  expect(await savedTiles(phone)).toHaveLength(21);
 });
 
 test('after a lapse the extras are read-only and in order, and with Premium they can be changed', async () => {

@@ -38,7 +38,7 @@ test('a lapse is explained and deletes nothing, and premium brings everything ba
 
   await tap('Home');
   await unlock();
-  await tap('See subscription', 'Subscribe', 'Back');
+  await tap('See Subscription', 'Subscribe', 'Back');
   expect(screen.queryByText(/has ended/)).toBeNull();
   await tap('Back to Kid mode', 'Talk', 'Food');
   expect(hasControl('apple')).toBe(true);

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { unreachableStore } from '@/services/billing/unreachableStore';
 import { entitlementRecord } from '@/services/family/records';
@@ -76,6 +77,16 @@ test.each([
   await tap('Restore');
   expect(screen.getByRole('alert')).toHaveTextContent(toast);
   expect(screen.getByText('Premium')).toBeVisible();
+});
+
+test('a screen reader is told of the wait, and of the new plan', async () => {
+  await openPaywall({ before: ({ billing }) => (billing.delayMs = 3000) });
+  await wait(3000);
+  const announce = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+  await tap('Subscribe');
+  expect(announce.mock.calls).toEqual([['Waiting for the store…']]);
+  await wait(3000);
+  expect(announce).toHaveBeenCalledWith('Premium');
 });
 
 test('cancelling is quiet', async () => {

@@ -1,9 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { Wrap } from '@/components/ui/Chip';
 import { Notice } from '@/components/ui/Notice';
-import { WrapButton } from '@/components/ui/WrapButton';
+import { sharesLine, WrapButton } from '@/components/ui/WrapButton';
 import { useBurrowState } from '@/hooks/useBurrow';
 import { usePlan } from '@/hooks/usePlan';
 import { useRecord } from '@/hooks/useRecord';
@@ -12,9 +11,10 @@ import { acknowledgeLapse, lapseRecord } from '@/services/billing/cache';
 import { KEPT_AFTER_LAPSE, UNCONFIRMED } from '@/services/billing/wording';
 import { entitlementOf } from '@/store/slices/plan';
 
+import { SubscriptionButton } from './SubscriptionButton';
+
 /** Explains why the child has fewer boards and steps than before. */
 export function LapseNotice(): ReactNode {
-  const navigation = useNavigation();
   const save = useSave();
   const { premium } = usePlan();
   const hasLapsed = useRecord(lapseRecord);
@@ -24,11 +24,7 @@ export function LapseNotice(): ReactNode {
   return (
     <Notice warning text={isPaused ? UNCONFIRMED : `Premium has ended. ${KEPT_AFTER_LAPSE}`}>
       <Wrap>
-        <WrapButton
-          label="See subscription"
-          kind="primary"
-          onPress={() => navigation.navigate('Subscription')}
-        />
+        <SubscriptionButton style={sharesLine} />
         {!isPaused && (
           <WrapButton label="Not now" kind="plain" onPress={() => save(acknowledgeLapse)} />
         )}

@@ -10,7 +10,7 @@ import { Point } from '@/components/ui/Point';
 
 export function PremiumPoints(): ReactNode {
   return (
-    <Section icon={Sprout} title="What premium adds">
+    <Section icon={Sprout} title="What Premium adds">
       <Point icon={LayoutGrid}>Unlimited boards and tiles</Point>
       <Point icon={ListChecks}>Routines for the whole day</Point>
       <Point icon={Wind}>Box breathing and longer timers</Point>

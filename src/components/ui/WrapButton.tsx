@@ -13,3 +13,5 @@ export function WrapButton(props: ComponentProps<typeof Button>): ReactNode {
 const styles = StyleSheet.create({
   share: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: space.sm },
 });
+
+export const sharesLine = styles.share;

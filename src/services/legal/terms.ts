@@ -32,7 +32,7 @@ export const TERMS: Passage[] = [
     ],
   },
   {
-    heading: 'When premium ends',
+    heading: 'When Premium ends',
     paragraphs: [
       KEPT_AFTER_LAPSE,
       'Premium also pauses if the app has not been able to check with the store for over 30 days.',

@@ -60,7 +60,12 @@ export const boardList: Tour = async (app, scene) => {
 
   await app.open('family=demo');
   await app.unlock();
-  await app.tap('Boards', 'My words', 'Board details', 'Delete board', 'Delete');
+  await app.tap('Boards', 'Add board');
+  await app.control('Subscribe').waitFor();
+  await scene('subscription-at-limit');
+  await app.tap('Back', 'My words', 'Board details', 'Delete board');
+  await scene('board-delete');
+  await app.tap('Delete');
   await app.page.getByText('No boards yet').waitFor();
   await scene('boards-empty');
 };
