@@ -161,7 +161,7 @@ describe('biometrics', () => {
     expect(isUnlocked()).toBe(false);
   });
 
-  test.each(['Change PIN', 'Delete tracker data', 'Delete all content'])(
+  test.each(['Change PIN', 'Delete all tracker data', 'Delete all content'])(
     'do not stand in for the typed PIN at %s',
     async (action) => {
       const phone = await openWithBiometrics({});

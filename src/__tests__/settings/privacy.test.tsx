@@ -51,7 +51,7 @@ async function askToDelete(action) {
 
 test.each(['demo', 'premium'])('a %s family can delete its tracker data alone', async (family) => {
   const phone = await launchApp({ family, before: liveIn });
-  await askToDelete('Delete tracker data');
+  await askToDelete('Delete all tracker data');
   await tap('Delete them');
   expect(screen.getByRole('alert')).toHaveTextContent('The tracker data is deleted.');
   expect(phone.disk.everything()).not.toMatch(new RegExp(`${NOTE}|check-ins`));
@@ -59,14 +59,17 @@ test.each(['demo', 'premium'])('a %s family can delete its tracker data alone', 
   expect(phone.disk.everything()).toContain('her face');
 });
 
-test.each(['Delete tracker data', 'Delete all content'])('%s can be called off', async (action) => {
-  const phone = await launchApp({ family: 'demo', before: liveIn });
-  await askToDelete(action);
-  const before = phone.disk.everything();
-  await tap('Cancel');
-  expect(hasControl('Diagnostics')).toBe(true);
-  expect(phone.disk.everything()).toBe(before);
-});
+test.each(['Delete all tracker data', 'Delete all content'])(
+  '%s can be called off',
+  async (action) => {
+    const phone = await launchApp({ family: 'demo', before: liveIn });
+    await askToDelete(action);
+    const before = phone.disk.everything();
+    await tap('Cancel');
+    expect(hasControl('Diagnostics')).toBe(true);
+    expect(phone.disk.everything()).toBe(before);
+  },
+);
 
 test('Delete all content leaves no trace, and keeps the PIN and the subscription', async () => {
   const phone = await launchApp({ family: 'premium', before: liveIn });
@@ -127,7 +130,7 @@ test('on a full disk, deleting all content makes its own room', async () => {
 
 test('a deletion that fails says so', async () => {
   const phone = await launchApp({ family: 'demo', before: liveIn });
-  await askToDelete('Delete tracker data');
+  await askToDelete('Delete all tracker data');
   phone.disk.beforeWrite = () => Promise.reject(new Error('EIO'));
   await tap('Delete them');
   expect(screen.getByRole('alert')).toHaveTextContent(/Not everything could be deleted/);

@@ -11,7 +11,7 @@ export type Deletion = Routes['DeleteData']['deletion'];
 
 export const DELETIONS = {
   checkIns: {
-    label: 'Delete tracker data',
+    label: 'Delete all tracker data',
     detail: 'Every check-in, with its tags and notes',
     question: 'Delete every check-in?',
     warning: 'Boards and the routine stay. This cannot be undone.',

@@ -112,7 +112,7 @@ export const settingsPrivacy: Tour = async (app, scene) => {
   await scene('error-log');
   await app.tap('Back', 'Diagnostics', 'Diagnostics', 'Error log');
   await scene('error-log-empty');
-  await app.tap('Back', 'Delete tracker data');
+  await app.tap('Back', 'Delete all tracker data');
   await scene('delete-pin');
   await app.enterPin();
   await scene('delete-check-ins');
@@ -149,6 +149,6 @@ export const subscription: Tour = async (app, scene) => {
   await app.storeValue(offline, entitlementRecord.key, stale);
   await app.open(offline);
   await app.unlock();
-  await app.tap('See subscription', 'Try again');
+  await app.tap('See Subscription', 'Try again');
   await scene('subscription-unreachable');
 };
