@@ -1,7 +1,7 @@
 import type { Files } from '@/services/device/Device';
 
 import { FOLDERS, mediaPathOf, moveIfThere, pathsIn } from './folders';
-import { decode, encode, isWhole } from './SavedRecord';
+import { decode, isWhole } from './SavedRecord';
 import { playedOf, sealOf, sealRecord, stagedOf, stageOf, type Seal } from './seal';
 import { leaveNotice, RecordUnavailable, setAside } from './troubles';
 
@@ -30,7 +30,7 @@ async function callOff(files: Files, entry: number, seal: Seal): Promise<Recover
 }
 
 /** Finishes what is whole, and deletes nothing: a record that stays as it was may still need it. */
-async function salvage(files: Files, entry: number, whole: Staged[]): Promise<Recovered> {
+async function salvage(files: Files, whole: Staged[]): Promise<Recovered> {
   const isNamed = (path: string): boolean =>
     whole.some(([, text]) => text.includes(`"${mediaPathOf(path)}"`));
   const seal = {
@@ -38,7 +38,6 @@ async function salvage(files: Files, entry: number, whole: Staged[]): Promise<Re
     written: whole.map(([key]) => key),
     claimedFiles: (await pathsIn(files, FOLDERS.inbox)).filter(isNamed),
   };
-  await files.write(sealOf(entry), encode(sealRecord, seal));
   return { state: 'sealed', seal };
 }
 
@@ -55,8 +54,11 @@ export async function recoverEntry(files: Files, entry: number): Promise<Recover
   const whole = staged.filter(([, text]) => isWhole(text));
   if (seal && whole.length === staged.length) return { state: 'sealed', seal };
 
-  for (const [key, text] of staged) if (!isWhole(text)) await setAside(files, key, text);
-  await leaveNotice(files, 'lost');
+  // With no room to note the damage, it must still not keep the child from their words.
+  await Promise.allSettled([
+    leaveNotice(files, 'lost'),
+    ...staged.filter((one) => !whole.includes(one)).map((one) => setAside(files, ...one)),
+  ]);
   const isUntouched = seal?.written.length === staged.length;
-  return isUntouched ? callOff(files, entry, seal) : salvage(files, entry, whole);
+  return isUntouched ? callOff(files, entry, seal) : salvage(files, whole);
 }
