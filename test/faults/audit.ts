@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
 
 import { backedUpRecord } from '@/services/backup/contents';
 import { tryPin } from '@/services/lock/pin';
@@ -71,6 +72,12 @@ export function oncePerDisk<T>(work: (phone: FakePhone) => Promise<T>) {
 /** The texts of the files in a folder. */
 export const textsIn = ({ disk }: FakePhone, folder: string) =>
   [...disk.files].flatMap(([path, text]) => (path.startsWith(`${folder}/`) ? [text] : []));
+
+/** Node compares many times faster than Jest, which is left to explain a difference. */
+export function expectOneOf(actual: unknown, ...allowed: unknown[]) {
+  const isAllowed = allowed.some((each) => isDeepStrictEqual(actual, each));
+  if (!isAllowed) expect(actual).toEqual(allowed.at(-1));
+}
 
 /** Says which of many tries a failed expectation belongs to. */
 export async function during(what: string, check: () => Promise<void>) {

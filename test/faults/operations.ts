@@ -1,4 +1,4 @@
-import { checkBackup } from '@/services/backup/checkBackup';
+import { checkBackup, type CheckedBackup } from '@/services/backup/checkBackup';
 import { restoreBackup } from '@/services/backup/restoreBackup';
 import { PREMIUM } from '@/services/billing/plan';
 import { boardValues, changeBoard } from '@/services/boards/boardForm';
@@ -52,12 +52,14 @@ export interface Operation {
 }
 
 let household: FakePhone;
-let backup: Uint8Array;
+let backup: CheckedBackup;
 
 export async function prepareOperations() {
   jest.useFakeTimers({ now: MONDAY });
   household = await createHousehold();
-  backup = (await backUp(await createHousehold('Sam'), true)).bytes;
+  const other = await start(await createHousehold('Sam'));
+  await operationNamed('deleting a set').steps[0](other);
+  backup = await checkBackup(documentOf((await backUp(other.phone, true)).bytes), createJob());
 }
 
 const saving =
@@ -77,8 +79,7 @@ const choosePin: Step = ({ device }) => setPin(device, FAMILY_PIN);
 const welcome = saving(async (app) =>
   welcomeChild({ name: 'Sam', photoPath: await takePhoto(app, 'Sam') }, true),
 );
-const restore: Step = async (app) =>
-  restoreBackup(app, await checkBackup(documentOf(backup), createJob()), createJob());
+const restore: Step = (app) => restoreBackup(app, backup, createJob());
 
 export const OPERATIONS: Operation[] = [
   { name: 'first run', steps: [choosePin, welcome], isFirstRun: true },

@@ -1,4 +1,11 @@
-import { contentIn, during, oncePerDisk, stateOf, untidiness } from '../../../test/faults/audit';
+import {
+  contentIn,
+  during,
+  expectOneOf,
+  oncePerDisk,
+  stateOf,
+  untidiness,
+} from '../../../test/faults/audit';
 import { createTally, failAt, FAILURES, start } from '../../../test/faults/bench';
 import { OPERATIONS, prepareOperations, readyFor, rehearse } from '../../../test/faults/operations';
 
@@ -24,19 +31,23 @@ test.each(OPERATIONS)('$name does what it reports, whichever write fails', async
     expect(untidiness(phone)).toEqual([]);
     return stateOf(app);
   });
+  const outcomeWhileFull = oncePerDisk(async (phone) => {
+    phone.disk.full = true;
+    return stateOf(await start(phone));
+  });
 
   async function check(app, done) {
     const { phone } = app;
     const outcome = await outcomeOf(phone);
     // A deletion that owns up to being unfinished, or a PIN typed twice, may still come about.
     const mayFollow = traces || (isFirstRun && done === 0);
-    expect(states.slice(done, done + (mayFollow ? 2 : 1))).toContainEqual(outcome);
+    expectOneOf(outcome, ...states.slice(done, done + (mayFollow ? 2 : 1)));
     if (traces && done > 0) expect(phone.disk.everything()).not.toMatch(traces);
-    expect(await contentIn(app)).toEqual(outcome.content);
+    expectOneOf(await contentIn(app), outcome.content);
 
     if (!phone.disk.full) return;
     if (traces) expect(done).toBe(1);
-    expect(await stateOf(await start(phone))).toEqual(outcome);
+    expectOneOf(await outcomeWhileFull(phone), outcome);
   }
 
   for (const failure of Object.keys(FAILURES)) {
