@@ -8,9 +8,8 @@ import { VoicedScreen } from '@/components/calm/VoicedScreen';
 import { useBurrow, useBurrowState } from '@/hooks/useBurrow';
 import { useTimerOf } from '@/hooks/useCountdown';
 import { usePlan } from '@/hooks/usePlan';
-import { isOver } from '@/services/calm/countdown';
+import { isOver, MINUTE_MS } from '@/services/calm/countdown';
 import { libraryPath } from '@/services/pictures/paths';
-import { minutesInPlan } from '@/services/routine/day';
 import { routineRecord } from '@/services/routine/records';
 import { savedData } from '@/store/held';
 import type { ScreenProps } from '@/types/routes';
@@ -22,7 +21,6 @@ export default function TimerScreen({ navigation, route }: ScreenProps<'Timer'>)
   const step = useBurrowState((state) =>
     savedData(state, routineRecord).steps.find(({ id }) => id === stepId),
   );
-  const stepMinutes = step && minutesInPlan(plan, step);
   const countdown = useTimerOf(stepId);
   const ended = !!countdown && isOver(countdown);
 
@@ -31,11 +29,16 @@ export default function TimerScreen({ navigation, route }: ScreenProps<'Timer'>)
     if (ended && navigation.isFocused()) hideToast();
   }, [ended, hideToast, navigation]);
 
+  function leave(): void {
+    navigation.goBack();
+    stopTimer();
+  }
+
   return (
     <VoicedScreen header={<CalmHeader title={step?.label ?? 'Timer'} onBack={navigation.goBack} />}>
-      {!countdown && (
+      {!countdown && !stepId && (
         <MinuteChoices
-          choices={stepMinutes ? [stepMinutes] : plan.timerMinutes}
+          choices={plan.timerMinutes}
           onChoose={(minutes) => startTimer(minutes, stepId)}
         />
       )}
@@ -43,9 +46,15 @@ export default function TimerScreen({ navigation, route }: ScreenProps<'Timer'>)
         <RunningTimer
           countdown={countdown}
           picture={step?.imagePath ?? libraryPath(step ? 'sand-timer' : 'home-calm')}
+          onStop={leave}
         />
       )}
-      {ended && <CalmEnd onAgain={stopTimer} onLeave={navigation.goBack} />}
+      {ended && (
+        <CalmEnd
+          onAgain={() => startTimer(countdown.totalMs / MINUTE_MS, stepId)}
+          onLeave={navigation.goBack}
+        />
+      )}
     </VoicedScreen>
   );
 }

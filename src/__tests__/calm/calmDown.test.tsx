@@ -131,6 +131,21 @@ describe('the timer', () => {
     expect([phone.heard(), phone.world.keptAwake]).toEqual([['chime'], 0]);
   });
 
+  test.each([
+    ['a break', ['Calm Down', 'Timer', '1 minute'], 'Timer'],
+    ['a step', ['Routine', 'Start timer for Breakfast'], 'Start timer for Breakfast'],
+  ])('for %s, Again runs the same time at once and Stop leads back', async (_, taps, start) => {
+    const phone = await launchApp({ family: 'demo', before: withTimedStep });
+    await tap(...taps);
+    jest.setSystemTime(Date.now() + 59_000);
+    await wait(1000);
+    await tap('Again');
+    await wait(1000);
+    expect(timeLeft()).toBe('0:59 left');
+    await tap('Stop timer');
+    expect([hasControl(start), phone.world.keptAwake]).toEqual([true, 0]);
+  });
+
   test('it is dropped when its step is deleted', async () => {
     const phone = await launchApp({ family: 'demo', before: withTimedStep });
     await tap('Routine', 'Start timer for Breakfast', 'Home');

@@ -38,7 +38,7 @@ export function MinuteChoices({ choices, onChoose }: Props): ReactNode {
 
   return (
     <View style={styles.middle}>
-      <Caption>{choices.length > 1 ? 'How many minutes?' : 'Tap to start'}</Caption>
+      <Caption>How many minutes?</Caption>
       <View style={[styles.choices, { gap: gutter, width }]}>
         {choices.map((minutes) => (
           <KidPress

@@ -26,14 +26,14 @@ function TimeLeft({ countdown }: { countdown: Countdown }): ReactNode {
   );
 }
 
-export function RunningTimer({
-  countdown,
-  picture,
-}: {
+interface Props {
   countdown: Countdown;
   picture: string;
-}): ReactNode {
-  const { pauseTimer, resumeTimer, stopTimer } = useBurrow().store.getState();
+  onStop(): void;
+}
+
+export function RunningTimer({ countdown, picture, onStop }: Props): ReactNode {
+  const { pauseTimer, resumeTimer } = useBurrow().store.getState();
   const { figure } = useStage();
   // The buttons appear under the finger that began the timer, and its second tap is not for them.
   const onceBegun = (act: () => void) => (): void => {
@@ -53,7 +53,7 @@ export function RunningTimer({
         running={isRunning(countdown)}
         onPause={onceBegun(pauseTimer)}
         onResume={resumeTimer}
-        onStop={onceBegun(stopTimer)}
+        onStop={onceBegun(onStop)}
       />
     </CalmStage>
   );
