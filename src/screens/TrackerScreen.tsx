@@ -39,6 +39,9 @@ export default function TrackerScreen(): ReactNode {
     if (complete && hasEarlier) setDepth(depth + MONTHS_AT_A_TIME);
   }
 
+  // Deleting from the list can empty the months that were read, while earlier ones are not.
+  if (!hasAny) showEarlier();
+
   function add(): void {
     list.current?.scrollToOffset({ offset: 0, animated: false });
     navigate('CheckIn');
@@ -104,7 +107,7 @@ export default function TrackerScreen(): ReactNode {
         }
         footer={
           hasEarlier &&
-          (hasAny || complete) && (
+          hasAny && (
             <Button
               label="Show earlier check-ins"
               kind="plain"

@@ -173,6 +173,13 @@ describe('without premium', () => {
     expect(subscription()).toBeVisible();
   });
 
+  test('deleting the latest check-ins brings up the earlier ones', async () => {
+    const dates = ['2027-03-01T07:00', '2027-02-28', '2026-06-01'];
+    await lapse(await openTracker(dates.map((date) => checkIn(date, { mood: 4 }))));
+    await tap('Tracker', /^Delete check-in: Today/, 'Delete', /^Delete check-in: Yest/, 'Delete');
+    expect(listed()).toEqual(['Monday 1 June 2026, 19:00. Mood 4 out of 5']);
+  });
+
   test('a half-filled form is kept, and leads to Subscription in place of saving', async () => {
     const phone = await openTracker();
     await tap('Add check-in', 'Mood 4, good');
