@@ -26,8 +26,10 @@ export async function openTracker(checkIns: CheckIn[] = [], ticks: StepCompletio
 export const savedCheckIns = (phone: FakePhone, month = '2027-03') =>
   phone.saved(checkInsRecord(month));
 
-export const monthsRead = ({ disk }: FakePhone) =>
-  disk.reads.flatMap((read) => read.split(CHECK_INS_PREFIX)[1] ?? []);
+/** Each month once, although both of its copies are read. */
+export const monthsRead = ({ disk }: FakePhone) => [
+  ...new Set(disk.reads.flatMap((read) => read.split(CHECK_INS_PREFIX)[1] ?? [])),
+];
 
 /** The names of the check-ins in the list, from the top. */
 export const listed = () =>
