@@ -45,6 +45,7 @@ export default function ParentHomeScreen({ navigation }: ScreenProps<'ParentHome
             kind="danger"
             icon={TriangleAlert}
             iconOnly
+            style={{ marginEnd: space.sm }}
             onPress={() => page.current?.scrollTo({ y: notices.y, animated: false })}
           />
         )

@@ -65,9 +65,6 @@ export default function SubscriptionScreen({ navigation }: ScreenProps<'Subscrip
           </View>
         </Card>
       )}
-      <Text size="small" tone="quiet">
-        {RENEWAL}
-      </Text>
       <Card flush>
         <Row
           label="Restore"
@@ -76,6 +73,11 @@ export default function SubscriptionScreen({ navigation }: ScreenProps<'Subscrip
           trailing={null}
           onPress={restore}
         />
+      </Card>
+      <Text size="small" tone="quiet">
+        {RENEWAL}
+      </Text>
+      <Card flush>
         <LegalRows />
       </Card>
     </Screen>

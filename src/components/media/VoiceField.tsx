@@ -69,7 +69,7 @@ export function VoiceField<Values extends FieldValues>({
   return (
     <Labelled
       label="Voice"
-      hint={hint()}
+      hint={trouble ? undefined : hint()}
       error={trouble && trouble !== 'denied' ? ERRORS[trouble] : undefined}
     >
       <Wrap>
