@@ -14,8 +14,9 @@ import { usePickedFile } from '@/hooks/usePickedFile';
 import { usePlan } from '@/hooks/usePlan';
 import { useBoards } from '@/hooks/useRecord';
 import { useTransfer } from '@/hooks/useTransfer';
+import { hasRoomForBoards } from '@/services/billing/plan';
 import { addBoards } from '@/services/boards/edits';
-import { fitsPlan, readBoards, type BoardSet } from '@/services/import/readBoards';
+import { readBoards, type BoardSet } from '@/services/import/readBoards';
 import type { ScreenProps } from '@/types/routes';
 
 const TITLE = 'Import boards';
@@ -23,7 +24,7 @@ const TITLE = 'Import boards';
 export default function ImportBoardsScreen({ navigation }: ScreenProps<'ImportBoards'>): ReactNode {
   const burrow = useBurrow();
   const plan = usePlan();
-  const boardsPresent = useBoards().length;
+  const present = useBoards();
   const transfer = useTransfer('import', 'No boards were added.');
   const { found: set, choose } = usePickedFile<BoardSet>(transfer, {
     title: 'Reading the boards',
@@ -50,7 +51,8 @@ export default function ImportBoardsScreen({ navigation }: ScreenProps<'ImportBo
     );
   }
 
-  const fits = fitsPlan(set, plan, boardsPresent);
+  const size = { boards: set.boards.length, tiles: set.tally.tiles };
+  const fits = hasRoomForBoards(plan, present.length, size);
   const onAdd = (): void => (fits ? add(set) : navigation.navigate('Subscription'));
   return (
     <Screen title={TITLE} footer={<Button label="Add these boards" onPress={onAdd} />}>

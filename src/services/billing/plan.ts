@@ -63,6 +63,15 @@ export function hasRoom(
   return present + adding <= plan[kind];
 }
 
+/** A plan that limits tiles allows one board, so boards that fit have no other tiles beside them. */
+export function hasRoomForBoards(
+  plan: Plan,
+  present: number,
+  adding: { boards: number; tiles: number },
+): boolean {
+  return hasRoom(plan, 'boards', present, adding.boards) && hasRoom(plan, 'tiles', 0, adding.tiles);
+}
+
 /** The boards that Kid mode reaches and the parent edits: in the demo, the first tab. */
 export function boardsInPlan(plan: Plan, boards: Board[]): Board[] {
   if (boards.length <= plan.boards) return boards;

@@ -1,4 +1,3 @@
-import { hasRoom, type Plan } from '@/services/billing/plan';
 import type { PickedDocument } from '@/services/device/Device';
 import { newId } from '@/services/ids';
 import { libraryPath } from '@/services/pictures/paths';
@@ -88,11 +87,4 @@ export async function readBoards(
     await arrivals.clear();
     throw error;
   });
-}
-
-export function fitsPlan({ boards, tally }: BoardSet, plan: Plan, boardsPresent: number): boolean {
-  // A plan that limits tiles allows one board, so a set that fits has no other tiles beside it.
-  return (
-    hasRoom(plan, 'boards', boardsPresent, boards.length) && hasRoom(plan, 'tiles', 0, tally.tiles)
-  );
 }

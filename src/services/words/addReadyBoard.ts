@@ -1,4 +1,4 @@
-import { hasRoom, type Plan } from '@/services/billing/plan';
+import { hasRoomForBoards, type Plan } from '@/services/billing/plan';
 import { addBoards } from '@/services/boards/edits';
 import { Refusal } from '@/services/records/saveFailure';
 import type { Edit } from '@/services/records/transaction';
@@ -21,7 +21,7 @@ export function readyTiles({ id, words }: ReadyBoard): Tile[] {
 }
 
 export function fitsPlan({ words }: ReadyBoard, plan: Plan, boards: Board[]): boolean {
-  return hasRoom(plan, 'boards', boards.length) && hasRoom(plan, 'tiles', 0, words.length);
+  return hasRoomForBoards(plan, boards.length, { boards: 1, tiles: words.length });
 }
 
 /** Two tabs of one name could not be told apart, so the second becomes "Play 2". */
