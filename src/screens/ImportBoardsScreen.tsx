@@ -36,8 +36,9 @@ export default function ImportBoardsScreen({ navigation }: ScreenProps<'ImportBo
     transfer.run('Adding the boards', async (job) => {
       await job.enterLastStep();
       await burrow.records.commit(addBoards(boards));
-      burrow.store.getState().tell(`“${boards[0].board.name}” is now a tab in Talk.`);
-      if (navigation.isFocused()) navigation.goBack();
+      const { id, name } = boards[0].board;
+      burrow.store.getState().tell(`“${name}” is now a tab in Talk.`);
+      if (navigation.isFocused()) navigation.replace('Board', { boardId: id });
     }),
   );
 
@@ -51,6 +52,8 @@ export default function ImportBoardsScreen({ navigation }: ScreenProps<'ImportBo
     );
   }
 
+  const [first] = set.boards;
+  const hasNamesake = present.some(({ name }) => name === first.board.name);
   const size = { boards: set.boards.length, tiles: set.tally.tiles };
   const fits = hasRoomForBoards(plan, present.length, size);
   const onAdd = (): void => (fits ? add(set) : navigation.navigate('Subscription'));
@@ -58,7 +61,10 @@ export default function ImportBoardsScreen({ navigation }: ScreenProps<'ImportBo
     <Screen title={TITLE} footer={<Button label="Add these boards" onPress={onAdd} />}>
       {!!problem && <Notice warning text={problem} />}
       {!fits && <Notice text="This is more than the free demo holds, so it needs Premium." />}
-      <SetPreview {...set.boards[0]} />
+      {hasNamesake && (
+        <Notice text="You already have a board with this name. It stays as it is, and this one is added too." />
+      )}
+      <SetPreview {...first} />
       <SetSummary set={set} />
       <Button label="Choose another file" kind="plain" onPress={choose} />
     </Screen>

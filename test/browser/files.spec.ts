@@ -1,4 +1,6 @@
-import { picnicSet } from '../boardFiles';
+import sharp from 'sharp';
+
+import { dataUri, obf, picnicSet } from '../boardFiles';
 import { BOARD_SAMPLES } from '../boardSamples';
 import { expect, test, type App } from './app';
 import { downloadBackup, fileOf, openBackup, pickBoards, restoreInFirstRun } from './files';
@@ -10,7 +12,8 @@ const PICNIC = { tab: 'Picnic', start: ['we', 'like'], link: 'fruit', end: 'cher
 async function addSet(app: App, file: Parameters<App['choose']>[1]) {
   await pickBoards(app, 'premium', file);
   await app.control('Add these boards').tap({ timeout: 120_000 });
-  await app.control('Add board').waitFor({ timeout: 120_000 });
+  await app.control('Add tile').waitFor({ timeout: 120_000 });
+  await app.tap('Back');
 }
 
 async function talkAcrossBoards(app: App, { tab, start, link, end }: typeof PICNIC) {
@@ -40,6 +43,21 @@ test('so is a real set of 49 boards', async ({ app }) => {
     link: 'eat',
     end: 'yogurt',
   });
+});
+
+test('a wide photo that EXIF turns is imported upright and whole', async ({ app }) => {
+  const photo = await sharp({
+    create: { width: 2048, height: 1024, channels: 3, background: 'red' },
+  })
+    .withMetadata({ orientation: 6 })
+    .jpeg()
+    .toBuffer();
+  const images = [{ id: 1, data: dataUri(photo) }];
+  await addSet(app, fileOf(obf('Trips', [[{ label: 'tower', image_id: 1 }]], { images })));
+  await app.tap('Back', 'Back to Kid mode', 'Talk', 'Trips');
+  const picture = app.control('tower').locator('img');
+  await expect(picture).toHaveJSProperty('naturalWidth', 256);
+  await expect(picture).toHaveJSProperty('naturalHeight', 512);
 });
 
 test('a backup saved in one install gives a new one the same words and pictures', async ({

@@ -36,6 +36,9 @@ test('a parent sees what a set holds and adds it, and the child talks across its
   expect(await isSaved(phone)).toBe(false);
 
   await tap('Add these boards');
+  screen.getByRole('heading', { name: 'Picnic' });
+  expect(hasControl('Add tile')).toBe(true);
+  await tap('Back');
   screen.getByRole('heading', { name: 'Boards' });
   expect(filesIn(phone, 'inbox')).toEqual([]);
   expect(filesIn(phone, 'media')).toHaveLength(2);
@@ -43,6 +46,13 @@ test('a parent sees what a set holds and adds it, and the child talks across its
   await launchApp({ phone, size: { width: 1180, height: 820 } });
   await tap('Talk', 'Picnic', 'we', 'like', 'fruit', 'cherry');
   expect(sentence()).toEqual(['we', 'like', 'cherry']);
+});
+
+test('a parent who picks a set again is told that the first one stays', async () => {
+  await pick(picnicSet());
+  expect(screen.queryByText(/already have/)).toBeNull();
+  await tap('Add these boards', 'Back', 'Import boards');
+  expect(screen.getByText(/already have a board with this name/)).toBeVisible();
 });
 
 test('in the demo the set is shown, and adding it opens Subscription', async () => {

@@ -19,6 +19,15 @@ export const importBoards: Tour = async (app, scene) => {
   await app.choose('Choose another file', SET);
   await app.control('Cancel').waitFor();
   await scene('import-progress');
+
+  await pickBoards(app, 'premium', SET);
+  await app.tap('Add these boards');
+  await app.control('Add tile').waitFor();
+  await scene('import-added');
+  await app.tap('Back');
+  await app.choose('Import boards', SET);
+  await app.control('Add these boards').waitFor();
+  await scene('import-again');
 };
 
 export const backup: Tour = async (app, scene) => {
