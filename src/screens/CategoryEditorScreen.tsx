@@ -7,7 +7,5 @@ import type { ScreenProps } from '@/types/routes';
 
 export default function CategoryEditorScreen({ route }: ScreenProps<'CategoryEditor'>): ReactNode {
   const routine = useRecord(routineRecord);
-  return (
-    routine && <CategoryForm categoryId={route.params.categoryId} categories={routine.categories} />
-  );
+  return routine && <CategoryForm categoryId={route.params.categoryId} routine={routine} />;
 }

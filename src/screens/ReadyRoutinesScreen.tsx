@@ -10,12 +10,12 @@ import { useRecord } from '@/hooks/useRecord';
 import { useSave } from '@/hooks/useSave';
 import {
   addReadyRoutine,
-  missingSample,
-  READY_ROUTINES,
+  routinesOnOffer,
+  stepsLacking,
   waysToAdd,
-  type ReadyRoutine,
   type Way,
-} from '@/services/routine/readyMade';
+} from '@/services/routine/addReady';
+import type { ReadyRoutine } from '@/services/routine/readyMade';
 import { routineRecord } from '@/services/routine/records';
 import type { ScreenProps } from '@/types/routes';
 
@@ -48,13 +48,14 @@ export default function ReadyRoutinesScreen({
   return (
     <Screen title="Ready-made routines">
       {!plan.premium && <Notice text={`${limit}, which is one of these at a time.`} />}
-      {[...READY_ROUTINES, ...missingSample(routine)].map((ready) => {
+      {routinesOnOffer(routine).map((ready) => {
         const ways = waysToAdd(ready, routine, plan);
         const hasChoice = ways.alongside && ways.replacingSample;
         return (
           <ReadyRoutineCard
             key={ready.title}
             routine={ready}
+            isAdded={stepsLacking(ready, routine) === 0}
             onAdd={() => add(ready, ways)}
             onReplaceSample={hasChoice ? () => put(ready, 'replacingSample') : undefined}
           />

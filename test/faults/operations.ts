@@ -7,7 +7,7 @@ import { saveProfile, welcomeChild } from '@/services/family/profile';
 import { changeSettings } from '@/services/family/settings';
 import { setPin } from '@/services/lock/pin';
 import type { Edit } from '@/services/records/transaction';
-import { deleteCategory } from '@/services/routine/categories';
+import { deleteCategory } from '@/services/routine/categoryForm';
 import { valuesOf } from '@/services/routine/stepForm';
 import { deleteStep, moveStep, saveStep, skipStep } from '@/services/routine/steps';
 import { tickStep, untickStep } from '@/services/routine/ticks';

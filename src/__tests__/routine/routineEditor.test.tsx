@@ -16,6 +16,7 @@ import {
 } from '../../../test/launchApp';
 
 const SAMPLE = ['Wake up', 'Get dressed', 'Breakfast', 'Brush teeth'];
+const MORNING = ['Wake up', 'Toilet', 'Get dressed', 'Breakfast', 'Brush teeth'];
 const BEDTIME = ['Bath', 'Pyjamas', 'Brush teeth', 'Story', 'Bed'];
 
 async function openEditor(options = {}) {
@@ -174,6 +175,17 @@ describe('categories', () => {
     });
   });
 
+  test('all the steps of one are kept to school days at once', async () => {
+    const phone = await openEditor({ before: (phone) => setSubscribed(phone, true) });
+    await tap('Ready-made', 'Add Leaving home', 'Categories', 'Leaving home', 'Weekdays', 'Save');
+    await tap('Morning', 'Purple', 'Save');
+    const { steps } = await phone.saved(routineRecord);
+    expect(steps.map(({ weekdays }) => weekdays.join(''))).toEqual([
+      ...Array(4).fill('0123456'),
+      ...Array(5).fill('12345'),
+    ]);
+  });
+
   test('deleting one leaves its steps with no category', async () => {
     const phone = await openEditor();
     await tap('Categories', 'Morning', 'Delete category', 'Delete');
@@ -191,6 +203,41 @@ describe('ready-made routines', () => {
     await tap('Ready-made', 'Add Bedtime');
     expect(await savedLabels(phone)).toEqual([...SAMPLE, ...BEDTIME]);
     expect(hasControl('Pyjamas')).toBe(true);
+  });
+
+  test('they make a day that runs from waking to bed, whichever is added first', async () => {
+    const phone = await openEditor({
+      before: (phone) => setSubscribed(phone, true).then(() => saveSteps(phone, [])),
+    });
+    for (const title of ['Bedtime', 'Toilet', 'Morning', 'Leaving home', 'Washing hands'])
+      await tap('Ready-made', `Add ${title}`);
+    const firstSteps = (await savedLabels(phone)).filter((_, place) => place % 5 === 0);
+    expect(firstSteps).toEqual(['Wake up', 'Toilet', 'Trousers down', 'Tap on', 'Bath']);
+  });
+
+  test('Morning fills out the sample, keeps its ticks and changes, and is not offered twice', async () => {
+    const phone = await launchApp({ family: 'demo' });
+    await tap('Routine', 'Wake up', 'Home');
+    await unlock();
+    await tap('Routine', 'Breakfast');
+    await type('Label', 'Porridge');
+    await tap('Save', 'Ready-made', 'Add Morning', 'Ready-made');
+    expect(screen.getByText('Added')).toBeTruthy();
+    expect(['Add Morning', 'Add Sample'].filter(hasControl)).toEqual([]);
+    expect((await phone.saved(routineRecord)).steps).toMatchObject(
+      MORNING.map((label) => ({ label: label.replace('Breakfast', 'Porridge'), isSample: false })),
+    );
+    await tap('Back', 'Back', 'Back to Kid mode', 'Routine');
+    expect(control('Wake up')).toBeChecked();
+  });
+
+  test('one that is not wanted goes again in one deletion', async () => {
+    const phone = await openEditor({ before: (phone) => setSubscribed(phone, true) });
+    const before = await phone.saved(routineRecord);
+    await tap('Ready-made', 'Add Bedtime', 'Categories', 'Bedtime');
+    await tap('Delete with its 5 steps', 'Delete');
+    expect(await phone.saved(routineRecord)).toEqual(before);
+    expect(isOn('Categories')).toBe(true);
   });
 
   test('in the demo one replaces the sample if the parent agrees, and a second adds nothing', async () => {

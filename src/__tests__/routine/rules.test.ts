@@ -4,10 +4,12 @@ import { DEMO, PREMIUM } from '@/services/billing/plan';
 import { timeInWords } from '@/services/clock';
 import { libraryAsset } from '@/services/pictures/paths';
 import { createRecords } from '@/services/records/records';
+import { addReadyRoutine } from '@/services/routine/addReady';
 import { newStep } from '@/services/routine/blanks';
+import { saveCategory } from '@/services/routine/categoryForm';
 import { layOutSteps } from '@/services/routine/layout';
 import { placeFor } from '@/services/routine/order';
-import { addReadyRoutine, READY_ROUTINES } from '@/services/routine/readyMade';
+import { READY_ROUTINES } from '@/services/routine/readyMade';
 import { routineRecord } from '@/services/routine/records';
 import { lengthsOnOffer, valuesOf } from '@/services/routine/stepForm';
 import { moveStep, saveStep, skipStep } from '@/services/routine/steps';
@@ -37,8 +39,22 @@ test.each([
   ['morning', '20:00', 5],
   ['night', '20:00', 6],
 ])('a new step of %s at %s goes in at %i', (categoryId, time, place) => {
-  expect(placeFor({ categoryId, time }, DAY)).toBe(place);
+  expect(placeFor({ categoryId, time }, { categories: [], steps: DAY })).toBe(place);
 });
+
+test.each([
+  [null, null, 4],
+  ['unused', '08:30', 4],
+  [null, '20:00', 6],
+  ['night', null, 6],
+])(
+  'in a day that ends with Bedtime, a new step of %s at %s goes in at %i',
+  (categoryId, time, place) => {
+    const categories = [{ id: 'night', name: 'bedtime', color: '#EDE9FE' }];
+    const steps = DAY.map((step) => ({ ...step, time: null }));
+    expect(placeFor({ categoryId, time }, { categories, steps })).toBe(place);
+  },
+);
 
 test.each([
   ['00:05', '12:05 am'],
@@ -77,6 +93,11 @@ test.each([
     addReadyRoutine(READY_ROUTINES[1], 'replacingSample', DEMO),
   ],
   ['changing a read-only step', 6, saveStep(DAY[5].id, valuesOf(DAY[0]), DEMO)],
+  [
+    'setting a read-only step’s days by its category',
+    6,
+    saveCategory('night', { name: 'Night', color: '#EDE9FE', daySet: 'Weekend' }, DEMO),
+  ],
   ['skipping a read-only step', 6, skipStep(DAY[5].id, '2027-03-01', DEMO)],
   ['taking a read-only step’s place', 6, moveStep(DAY[0].id, DAY[5].id, DEMO)],
 ])('the demo’s limit refuses %s', async (_, present, edit) => {

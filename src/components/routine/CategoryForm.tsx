@@ -1,47 +1,54 @@
-import Trash from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactNode } from 'react';
+import { useController } from 'react-hook-form';
 
 import { ColorField } from '@/components/media/ColorField';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { Choice } from '@/components/ui/Chip';
 import { FormField } from '@/components/ui/Field';
 import { Screen } from '@/components/ui/Screen';
-import { useBurrow } from '@/hooks/useBurrow';
 import { useDraftForm } from '@/hooks/useDraftForm';
-import { useSave } from '@/hooks/useSave';
-import {
-  categoryForm,
-  deleteCategory,
-  saveCategory,
-  unusedColor,
-} from '@/services/routine/categories';
-import type { RoutineCategory } from '@/types/routine';
+import { usePlan } from '@/hooks/usePlan';
+import { stepsInPlan } from '@/services/billing/plan';
+import { unusedColor } from '@/services/routine/categories';
+import { categoryForm, saveCategory } from '@/services/routine/categoryForm';
+import { DAY_SETS } from '@/services/routine/weekdays';
+import type { Routine } from '@/types/routine';
+
+import { DeleteCategoryButtons } from './DeleteCategoryButtons';
+
+const DAY_CHOICES = [
+  { value: null, label: 'As they are' },
+  ...DAY_SETS.map(({ label }) => ({ value: label, label })),
+];
 
 interface Props {
   /** Undefined for a new category. */
   categoryId: string | undefined;
-  categories: RoutineCategory[];
+  routine: Routine;
 }
 
-export function CategoryForm({ categoryId, categories }: Props): ReactNode {
-  const { store } = useBurrow();
-  const save = useSave();
-  const [category] = useState(categories.find(({ id }) => id === categoryId));
-  const { form, submit, saving, abandon } = useDraftForm({
-    schema: categoryForm(categories.filter(({ id }) => id !== categoryId)),
-    defaults: { name: category?.name ?? '', color: category?.color ?? unusedColor(categories) },
-    edit: (values) => saveCategory(category?.id, values),
-  });
+export function CategoryForm({ categoryId, routine }: Props): ReactNode {
+  const plan = usePlan();
+  // As they were on opening, so that a deleted category stays on show as the screen leaves.
+  const [{ categories, steps }] = useState(routine);
+  const category = categories.find(({ id }) => id === categoryId);
+  const ownSteps = steps.filter((step) => step.categoryId === categoryId);
+  const editable = new Set(stepsInPlan(plan, steps));
 
-  async function remove({ id, name }: RoutineCategory): Promise<void> {
-    const agreed = await store.getState().confirm({
-      title: `Delete “${name}”?`,
-      message: 'Its steps stay in the routine, with no category.',
-      confirmLabel: 'Delete',
-      danger: true,
-    });
-    if (agreed && (await save(deleteCategory(id)))) abandon();
-  }
+  const { form, submit, saving, abandon } = useDraftForm({
+    schema: categoryForm(categories.filter((other) => other !== category)),
+    defaults: {
+      name: category?.name ?? '',
+      color: category?.color ?? unusedColor(categories),
+      daySet: null,
+    },
+    edit: (values) => saveCategory(category?.id, values, plan),
+  });
+  const { value: daySet, onChange } = useController({
+    control: form.control,
+    name: 'daySet',
+  }).field;
 
   return (
     <Screen
@@ -51,13 +58,20 @@ export function CategoryForm({ categoryId, categories }: Props): ReactNode {
       <Card>
         <FormField control={form.control} name="name" label="Name" />
         <ColorField control={form.control} name="color" huesOnly />
+        {ownSteps.length > 0 && ownSteps.every((step) => editable.has(step)) && (
+          <Choice
+            label="Days for all its steps"
+            options={DAY_CHOICES}
+            value={daySet}
+            onChange={onChange}
+          />
+        )}
       </Card>
       {category && (
-        <Button
-          label="Delete category"
-          kind="danger"
-          icon={Trash}
-          onPress={() => remove(category)}
+        <DeleteCategoryButtons
+          category={category}
+          stepCount={ownSteps.length}
+          onDeleted={abandon}
         />
       )}
     </Screen>

@@ -1,3 +1,4 @@
+import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 
@@ -6,21 +7,25 @@ import { Chip, Wrap } from '@/components/ui/Chip';
 import { Text } from '@/components/ui/Text';
 import { usePageWidth } from '@/hooks/usePageWidth';
 import type { ReadyRoutine } from '@/services/routine/readyMade';
-import { space } from '@/theme';
+import { space, useTheme } from '@/theme';
 
 import { StepBadge } from './StepBadge';
 
 interface Props {
   routine: ReadyRoutine;
+  /** The day has every one of its steps. */
+  isAdded: boolean;
   onAdd(): void;
   onReplaceSample?(): void;
 }
 
 export function ReadyRoutineCard({
   routine: { title, category, steps },
+  isAdded,
   onAdd,
   onReplaceSample,
 }: Props): ReactNode {
+  const { colors } = useTheme();
   const size = Math.min(72, Math.floor((usePageWidth() - space.xl) / 5 - space.sm));
   return (
     <Card style={{ gap: space.sm }}>
@@ -28,7 +33,16 @@ export function ReadyRoutineCard({
         <Text role="heading" aria-level={2} size="large" bold>
           {title}
         </Text>
-        <Chip label="Add" name={`Add ${title}`} icon={Plus} selected onPress={onAdd} />
+        {isAdded ? (
+          <Wrap style={{ alignItems: 'center', gap: space.xs }}>
+            <Check color={colors.done} size={20} />
+            <Text tone="done" bold>
+              Added
+            </Text>
+          </Wrap>
+        ) : (
+          <Chip label="Add" name={`Add ${title}`} icon={Plus} selected onPress={onAdd} />
+        )}
       </Wrap>
       <Wrap>
         {steps.map(({ label, imagePath }) => (
@@ -38,7 +52,7 @@ export function ReadyRoutineCard({
       <Text size="small" tone="quiet">
         {steps.map(({ label }) => label).join(', ')}
       </Text>
-      {onReplaceSample && (
+      {!isAdded && onReplaceSample && (
         <Chip
           label="Replace the sample"
           name={`Replace the sample with ${title}`}

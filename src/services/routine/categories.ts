@@ -1,31 +1,14 @@
-import { z } from 'zod';
-
 import { newId } from '@/services/ids';
-import * as field from '@/services/records/fields';
-import type { Edit } from '@/services/records/transaction';
 import { WORD_CLASSES } from '@/services/talk/wordClasses';
-import { lineOfText } from '@/services/text';
 import type { RoutineCategory } from '@/types/routine';
-
-import { routineRecord } from './records';
 
 export const LONGEST_CATEGORY = 30;
 export const NAME_THE_CATEGORY = 'Type a name for the category, such as Bedtime.';
 
 export type CategoryValues = Omit<RoutineCategory, 'id'>;
 
-function namesake(name: string, categories: RoutineCategory[]): RoutineCategory | undefined {
+export function namesake(name: string, categories: RoutineCategory[]): RoutineCategory | undefined {
   return categories.find((category) => category.name.toLowerCase() === name.toLowerCase());
-}
-
-export function categoryForm(others: RoutineCategory[]): z.ZodType<CategoryValues, CategoryValues> {
-  return z.object({
-    name: lineOfText(LONGEST_CATEGORY, NAME_THE_CATEGORY).refine(
-      (name) => !namesake(name, others),
-      'You already have a category with that name. Choose another.',
-    ),
-    color: field.color,
-  });
 }
 
 export function unusedColor(categories: RoutineCategory[]): string {
@@ -47,22 +30,4 @@ export function findOrAdd(
     categoryId: id,
     categories: [...categories, { id, name: wanted.name, color: wanted.color }],
   };
-}
-
-export function saveCategory(id: string | undefined, values: CategoryValues): Edit {
-  return (transaction) =>
-    transaction.update(routineRecord, ({ categories, steps }) => ({
-      steps,
-      categories: id
-        ? categories.map((category) => (category.id === id ? { id, ...values } : category))
-        : findOrAdd(values, categories).categories,
-    }));
-}
-
-export function deleteCategory(id: string): Edit {
-  return (transaction) =>
-    transaction.update(routineRecord, ({ categories, steps }) => ({
-      categories: categories.filter((category) => category.id !== id),
-      steps: steps.map((step) => (step.categoryId === id ? { ...step, categoryId: null } : step)),
-    }));
 }

@@ -16,7 +16,7 @@ export function needRoom(plan: Plan, present: number, adding: number): void {
   );
 }
 
-function editable(id: string, steps: RoutineStep[], plan: Plan): RoutineStep {
+export function editable(id: string, steps: RoutineStep[], plan: Plan): RoutineStep {
   const found = stepsInPlan(plan, steps).find((step) => step.id === id);
   if (found) return found;
   throw new Refusal('That step cannot be changed in the demo. Subscribe to change it.');
@@ -54,7 +54,8 @@ export function saveStep(
       };
       if (id) return { categories, steps: withChanges(editable(id, steps, plan), changes, steps) };
       needRoom(plan, steps.length, 1);
-      return { categories, steps: insertedAt(placeFor(changes, steps), [newStep(changes)], steps) };
+      const place = placeFor(changes, { categories, steps });
+      return { categories, steps: insertedAt(place, newStep(changes), steps) };
     });
 }
 
@@ -67,7 +68,7 @@ export function moveStep(id: string, targetId: string, plan: Plan): Edit {
   return changeSteps((steps) => {
     const moved = editable(id, steps, plan);
     const others = steps.filter((step) => step !== moved);
-    return insertedAt(steps.indexOf(editable(targetId, steps, plan)), [moved], others);
+    return insertedAt(steps.indexOf(editable(targetId, steps, plan)), moved, others);
   });
 }
 
