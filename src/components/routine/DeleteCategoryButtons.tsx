@@ -29,7 +29,7 @@ export function DeleteCategoryButtons({
         <DeleteButton
           label={`Delete with its ${counted(stepCount, 'step')}`}
           title={`Delete “${name}” and its steps?`}
-          message="They go from every day, with any photos or recordings of their own. This cannot be undone."
+          message="They go for good, with their photos and recordings."
           edit={deleteCategory(id, { withSteps: true })}
           onDeleted={onDeleted}
         />
