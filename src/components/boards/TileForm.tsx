@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
 
 import { ColorField } from '@/components/media/ColorField';
 import { Button } from '@/components/ui/Button';
@@ -8,7 +9,13 @@ import { useBurrowState } from '@/hooks/useBurrow';
 import { useDraftForm } from '@/hooks/useDraftForm';
 import { usePlan } from '@/hooks/usePlan';
 import { useBoards } from '@/hooks/useRecord';
-import { changeTile, createTile, tileForm, tileValues } from '@/services/boards/tileForm';
+import {
+  changeTile,
+  createTile,
+  tileForm,
+  tileValues,
+  type TileValues,
+} from '@/services/boards/tileForm';
 import type { Tile } from '@/types/talk';
 
 import { DeleteButton, tileDeletion } from './DeleteButton';
@@ -20,6 +27,22 @@ interface Props {
   isNew: boolean;
   onSaved(): void;
 }
+
+interface FieldsProps extends Omit<Props, 'onSaved'> {
+  form: UseFormReturn<TileValues>;
+}
+
+const TileFields = memo(function TileFields({ form, tile, isNew }: FieldsProps): ReactNode {
+  return (
+    <>
+      <TileWord form={form} isNew={isNew} />
+      <Card>
+        <ColorField control={form.control} name="color" />
+      </Card>
+      <TileOptions control={form.control} tile={tile} isNew={isNew} />
+    </>
+  );
+});
 
 export function TileForm({ tile, isNew, onSaved }: Props): ReactNode {
   const plan = usePlan();
@@ -41,11 +64,7 @@ export function TileForm({ tile, isNew, onSaved }: Props): ReactNode {
       title={isNew ? 'New tile' : 'Edit tile'}
       footer={<Button label="Save" busy={saving} onPress={submit} />}
     >
-      <TileWord form={form} isNew={isNew} />
-      <Card>
-        <ColorField control={form.control} name="color" />
-      </Card>
-      <TileOptions control={form.control} tile={tile} isNew={isNew} />
+      <TileFields form={form} tile={tile} isNew={isNew} />
       {!isNew && <DeleteButton {...tileDeletion(tile)} onDeleted={abandon} />}
     </Screen>
   );

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
+import { memo, type ReactNode } from 'react';
+import { useWatch, type Control } from 'react-hook-form';
 
 import { PictureField } from '@/components/media/PictureField';
 import { VoiceField } from '@/components/media/VoiceField';
@@ -10,7 +10,7 @@ import { Screen } from '@/components/ui/Screen';
 import { useDraftForm } from '@/hooks/useDraftForm';
 import { usePlan } from '@/hooks/usePlan';
 import { newStep } from '@/services/routine/blanks';
-import { stepForm, valuesOf } from '@/services/routine/stepForm';
+import { stepForm, valuesOf, type StepValues } from '@/services/routine/stepForm';
 import { saveStep } from '@/services/routine/steps';
 import type { RoutineCategory, RoutineStep } from '@/types/routine';
 
@@ -26,6 +26,38 @@ interface Props {
   categories: RoutineCategory[];
 }
 
+interface FieldsProps extends Props {
+  control: Control<StepValues>;
+}
+
+const StepTiming = memo(function StepTiming({ control, step, categories }: FieldsProps): ReactNode {
+  return (
+    <Card>
+      <CategoryField control={control} categories={categories} />
+      <DaysField control={control} />
+      <TimeField control={control} />
+      <LengthField control={control} saved={step?.minutes ?? null} />
+    </Card>
+  );
+});
+
+const StepFields = memo(function StepFields(props: FieldsProps): ReactNode {
+  const { control } = props;
+  const label = useWatch({ control, name: 'label' });
+  return (
+    <>
+      <Card>
+        <FormField control={control} name="label" label="Label" />
+        <PictureField control={control} name="imagePath" label={label} />
+      </Card>
+      <StepTiming {...props} />
+      <Card>
+        <VoiceField control={control} name="audioPath" label={label} />
+      </Card>
+    </>
+  );
+});
+
 export function StepForm({ step, categories }: Props): ReactNode {
   const plan = usePlan();
   const { form, submit, saving, abandon } = useDraftForm({
@@ -33,27 +65,13 @@ export function StepForm({ step, categories }: Props): ReactNode {
     defaults: valuesOf(step ?? newStep()),
     edit: (values) => saveStep(step?.id, values, plan),
   });
-  const { control } = form;
-  const label = useWatch({ control, name: 'label' });
 
   return (
     <Screen
       title={step ? 'Edit step' : 'New step'}
       footer={<Button label="Save" busy={saving} onPress={submit} />}
     >
-      <Card>
-        <FormField control={control} name="label" label="Label" />
-        <PictureField control={control} name="imagePath" label={label} />
-      </Card>
-      <Card>
-        <CategoryField control={control} categories={categories} />
-        <DaysField control={control} />
-        <TimeField control={control} />
-        <LengthField control={control} saved={step?.minutes ?? null} />
-      </Card>
-      <Card>
-        <VoiceField control={control} name="audioPath" label={label} />
-      </Card>
+      <StepFields control={form.control} step={step} categories={categories} />
       {step && <DeleteStepButton step={step} onDeleted={abandon} />}
     </Screen>
   );

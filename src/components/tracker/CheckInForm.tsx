@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash-2';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -14,7 +15,7 @@ import { localDate } from '@/services/calendar';
 import { dayName } from '@/services/tracker/dates';
 import { saveCheckIn } from '@/services/tracker/edits';
 import { ENTRY_LISTS } from '@/services/tracker/entries';
-import { checkInForm } from '@/services/tracker/form';
+import { checkInForm, type CheckInValues } from '@/services/tracker/form';
 import { RATINGS } from '@/services/tracker/measures';
 import type { CheckInStart } from '@/services/tracker/start';
 
@@ -24,6 +25,34 @@ import { NotesField } from './NotesField';
 import { RatingField } from './RatingField';
 import { SleepField } from './SleepField';
 import { ReadOnlyNotice, SubscriptionButton } from './TrackerNotices';
+
+interface FieldsProps extends Omit<CheckInStart, 'defaults'> {
+  form: UseFormReturn<CheckInValues>;
+}
+
+const CheckInFields = memo(function CheckInFields({
+  form,
+  original,
+  suggestions,
+}: FieldsProps): ReactNode {
+  return (
+    <>
+      <DayField control={form.control} />
+      <Card>
+        {RATINGS.map((rating) => (
+          <RatingField key={rating} control={form.control} rating={rating} />
+        ))}
+        <SleepField control={form.control} ownId={original?.id} />
+      </Card>
+      {ENTRY_LISTS.map((list) => (
+        <EntriesField key={list} form={form} list={list} suggestions={suggestions[list]} />
+      ))}
+      <Card>
+        <NotesField control={form.control} />
+      </Card>
+    </>
+  );
+});
 
 export function CheckInForm({ original, defaults, suggestions }: CheckInStart): ReactNode {
   const navigation = useNavigation();
@@ -59,19 +88,7 @@ export function CheckInForm({ original, defaults, suggestions }: CheckInStart): 
       }
     >
       {!inPlan && <ReadOnlyNotice />}
-      <DayField control={form.control} />
-      <Card>
-        {RATINGS.map((rating) => (
-          <RatingField key={rating} control={form.control} rating={rating} />
-        ))}
-        <SleepField control={form.control} ownId={original?.id} />
-      </Card>
-      {ENTRY_LISTS.map((list) => (
-        <EntriesField key={list} form={form} list={list} suggestions={suggestions[list]} />
-      ))}
-      <Card>
-        <NotesField control={form.control} />
-      </Card>
+      <CheckInFields form={form} original={original} suggestions={suggestions} />
     </Screen>
   );
 }
