@@ -1,8 +1,9 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Path } from 'react-native-svg';
 
 import { SentenceStrip } from '@/components/talk/SentenceStrip';
 
-import { control, launchApp, tap, touch, wait } from '../../../test/launchApp';
+import { control, launchApp, tap, touch, unlock, wait } from '../../../test/launchApp';
 
 type View = ReturnType<typeof control>;
 
@@ -40,5 +41,27 @@ describe.each(['premium', 'large'] as const)('in Talk, for the %s family', (fami
 
   test('a tap renders that tile and the strip, and nothing else', async () => {
     expect(await renderedBy(() => tap('juice'))).toEqual(['juice', 'the strip']);
+  });
+});
+
+describe('in the Tracker', () => {
+  beforeEach(async () => {
+    await launchApp({ family: 'premium' });
+    await unlock();
+    await tap('Tracker');
+  });
+
+  test('the first rating of a check-in renders no other scale', async () => {
+    await tap('Add check-in');
+    const rendered = await renderedBy(() => tap('Mood 4, good'));
+    expect(rendered.filter((part) => /^(Mood|Energy|Stress|Sleep)$/.test(part))).toEqual(['Mood']);
+  });
+
+  test('a chart of 90 days is one drawing, with a bar for each day', async () => {
+    await tap('Charts', '90 days');
+    const chart = screen.getByLabelText(/^Mood chart/);
+    fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 320 } } });
+    await wait(1000);
+    expect(chart.findByType(Path).props.d.match(/M/g)).toHaveLength(90);
   });
 });

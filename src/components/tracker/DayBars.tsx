@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BarChart, type barDataItem } from 'react-native-gifted-charts';
+import Svg, { Path } from 'react-native-svg';
 
 import { Text } from '@/components/ui/Text';
 import { formatDate } from '@/services/tracker/dates';
@@ -12,6 +13,7 @@ import { MEASURE_COLORS } from './measureColors';
 
 export const PLOT_HEIGHT = 130;
 const WIDEST_BAR = 32;
+const CLEAR = 'transparent';
 
 /** One bar a day, and an empty place for a day that was not logged. */
 export function DayBars({ trend, width }: { trend: Trend; width: number }): ReactNode {
@@ -24,13 +26,29 @@ export function DayBars({ trend, width }: { trend: Trend; width: number }): Reac
   const dayWidth = plotWidth / series.length;
   const barWidth = Math.min(WIDEST_BAR, dayWidth * 0.7);
   const gap = (plotWidth - barWidth * series.length) / (series.length - 1);
+  const fill = MEASURE_COLORS[measure].strong;
 
   // A night with no sleep keeps a sliver of a bar, which tells it from a gap.
-  const bars = series.map(({ value }): barDataItem =>
-    value === null ? { value: 0, frontColor: 'transparent' } : { value: Math.max(value, top / 50) },
-  );
+  const values = series.map(({ value }) => (value === null ? 0 : Math.max(value, top / 50)));
+
+  function drawAll(): ReactNode {
+    const outlines = values.map(
+      (value, day) =>
+        `M${day * (barWidth + gap)} ${PLOT_HEIGHT}h${barWidth}v${(-value / top) * PLOT_HEIGHT}h${-barWidth}z`,
+    );
+    return (
+      <Svg width={plotWidth} height={PLOT_HEIGHT}>
+        <Path d={outlines.join('')} fill={fill} />
+      </Svg>
+    );
+  }
 
   const isWeek = series.length === WEEK;
+  // The chart builds several views for each bar, so a longer period is one drawing on its axes.
+  const bars: barDataItem[] = isWeek
+    ? values.map((value) => ({ value, frontColor: value ? fill : CLEAR }))
+    : [{ value: top, barWidth: plotWidth, frontColor: CLEAR }];
+
   // A weekday is centred under its bar, so its label takes half a gap on each side.
   const overhang = isWeek ? gap / 2 : 0;
   const weekday = dayWidth < 30 * fontScale ? 'EEEEE' : 'EEE';
@@ -47,12 +65,12 @@ export function DayBars({ trend, width }: { trend: Trend; width: number }): Reac
         maxValue={top}
         noOfSections={isSleep ? 4 : TOP_RATING}
         barWidth={barWidth}
+        barInnerComponent={isWeek ? undefined : drawAll}
         spacing={gap}
         initialSpacing={0}
         endSpacing={0}
         barBorderTopLeftRadius={barWidth / 4}
         barBorderTopRightRadius={barWidth / 4}
-        frontColor={MEASURE_COLORS[measure].strong}
         rulesType="solid"
         rulesColor={colors.tint}
         xAxisColor={colors.outline}
