@@ -1,5 +1,7 @@
 /** How long work may hold the thread before the screen gets a turn. */
 const TURN_MS = 30;
+/** Each report renders the screen, so progress is reported only once it has moved this far. */
+const LEAST_PROGRESS = 0.02;
 
 export class Cancelled extends Error {
   override name = 'Cancelled';
@@ -21,9 +23,16 @@ export interface JobProgress {
 export function createJob(signal?: AbortSignal, onProgress?: (progress: JobProgress) => void): Job {
   let turnBegan = Date.now();
   let done = 0;
+  let reported = 0;
 
   function stopIfCancelled(): void {
     if (signal?.aborted) throw new Cancelled();
+  }
+
+  function report(fraction: number): void {
+    if (Math.abs(fraction - reported) < LEAST_PROGRESS) return;
+    reported = fraction;
+    onProgress?.({ fraction, canCancel: true });
   }
 
   return {
@@ -31,7 +40,7 @@ export function createJob(signal?: AbortSignal, onProgress?: (progress: JobProgr
       done = fraction;
       // A phone's file calls finish at once, so awaiting them alone would never let a tap in.
       if (Math.abs(Date.now() - turnBegan) >= TURN_MS) {
-        onProgress?.({ fraction, canCancel: true });
+        report(fraction);
         await new Promise((resolve) => setTimeout(resolve, 0));
         turnBegan = Date.now();
       }
