@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, FlatList, StyleSheet } from 'react-native';
 
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -10,8 +10,13 @@ import { FoundWordRow } from '@/components/words/FoundWordRow';
 import { useBurrow } from '@/hooks/useBurrow';
 import { useVocabulary } from '@/hooks/useVocabulary';
 import { counted, tidy } from '@/services/text';
-import { findWords } from '@/services/words/findWords';
+import { findWords, type PlacedWord } from '@/services/words/findWords';
 import { space } from '@/theme';
+
+/** A keystroke changes what the rows show, and builds none afresh. */
+const keyByPlace = (_: PlacedWord, place: number): string => String(place);
+
+const renderWord = ({ item }: { item: PlacedWord }): ReactElement => <FoundWordRow word={item} />;
 
 export default function FindWordScreen(): ReactNode {
   const { unlockWatch } = useBurrow();
@@ -35,9 +40,10 @@ export default function FindWordScreen(): ReactNode {
     <Screen title="Find a word" scroll={false}>
       <FlatList
         data={found}
-        keyExtractor={({ board, tile }) => `${board.id} ${tile.id}`}
-        renderItem={({ item }) => <FoundWordRow word={item} />}
+        keyExtractor={keyByPlace}
+        renderItem={renderWord}
         initialNumToRender={8}
+        maxToRenderPerBatch={4}
         windowSize={3}
         keyboardShouldPersistTaps="handled"
         onScroll={unlockWatch.noteActivity}

@@ -77,7 +77,10 @@ export default function RoutineEditorScreen({
           renderItem={(step) => (
             <StepRow
               step={step}
-              day={day}
+              categories={day.routine.categories}
+              today={day.date}
+              done={day.tickedIds.includes(step.id)}
+              uses24HourClock={day.uses24HourClock}
               readOnly={!editable.has(step)}
               forToday={showing === 'today'}
             />

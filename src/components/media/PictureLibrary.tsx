@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { memo, useCallback, useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { FlatList, ScrollView, StyleSheet } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
@@ -7,12 +7,39 @@ import { Field } from '@/components/ui/Field';
 import { pageContent } from '@/components/ui/Screen';
 import { Sheet } from '@/components/ui/Sheet';
 import { usePageWidth } from '@/hooks/usePageWidth';
-import { pictureTopics, searchPictures } from '@/services/pictures/search';
+import { pictureTopics, searchPictures, type PictureTopic } from '@/services/pictures/search';
 import { space } from '@/theme';
 
 import { PictureOption } from './PictureOption';
 
 const LEAST_SIZE = 82;
+
+interface TopicsProps {
+  chosen: PictureTopic | undefined;
+  onChoose(topic: PictureTopic): void;
+}
+
+const Topics = memo(function Topics({ chosen, onChoose }: TopicsProps): ReactNode {
+  return (
+    <ScrollView
+      horizontal
+      role="radiogroup"
+      aria-label="Topics"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.spaced}
+    >
+      {pictureTopics().map((topic) => (
+        <Chip
+          key={topic.name}
+          role="radio"
+          label={topic.name}
+          selected={topic === chosen}
+          onPress={() => onChoose(topic)}
+        />
+      ))}
+    </ScrollView>
+  );
+});
 
 interface Props {
   /** The search that it opens with. With none, it opens on the first topic. */
@@ -23,11 +50,15 @@ interface Props {
 }
 
 export function PictureLibrary({ opensWith, selected, onPick, onClose }: Props): ReactNode {
-  const topics = pictureTopics();
-  const [topic, setTopic] = useState(topics[0]);
+  const [topic, setTopic] = useState(pictureTopics()[0]);
   const [typed, setTyped] = useState(opensWith);
   const query = useDeferredValue(typed.trim());
   const pictures = useMemo(() => (query ? searchPictures(query) : topic?.pictures), [query, topic]);
+
+  const showTopic = useCallback((chosen: PictureTopic) => {
+    setTopic(chosen);
+    setTyped('');
+  }, []);
 
   const room = usePageWidth() + space.sm;
   const columns = Math.floor(room / (LEAST_SIZE + space.sm));
@@ -39,8 +70,10 @@ export function PictureLibrary({ opensWith, selected, onPick, onClose }: Props):
         key={columns}
         data={pictures}
         numColumns={columns}
-        keyExtractor={({ path }) => path}
+        // By place, so that a keystroke changes what the cells show and builds none afresh.
+        keyExtractor={(_, place) => String(place)}
         initialNumToRender={6}
+        maxToRenderPerBatch={2}
         windowSize={3}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[pageContent, styles.spaced]}
@@ -58,26 +91,7 @@ export function PictureLibrary({ opensWith, selected, onPick, onClose }: Props):
               maxLength={100}
               selectTextOnFocus
             />
-            <ScrollView
-              horizontal
-              role="radiogroup"
-              aria-label="Topics"
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.spaced}
-            >
-              {topics.map((each) => (
-                <Chip
-                  key={each.name}
-                  role="radio"
-                  label={each.name}
-                  selected={!query && each === topic}
-                  onPress={() => {
-                    setTopic(each);
-                    setTyped('');
-                  }}
-                />
-              ))}
-            </ScrollView>
+            <Topics chosen={query ? undefined : topic} onChoose={showTopic} />
           </>
         }
         ListEmptyComponent={

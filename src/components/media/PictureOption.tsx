@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import ImageOff from 'lucide-react-native/icons/image-off';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { FittedLabel } from '@/components/ui/FittedLabel';
@@ -22,7 +22,14 @@ interface Props {
 }
 
 /** Its name is "Picture: <name>". */
-export function PictureOption({ path, name, size, captioned, selected, onPick }: Props): ReactNode {
+export const PictureOption = memo(function PictureOption({
+  path,
+  name,
+  size,
+  captioned,
+  selected,
+  onPick,
+}: Props): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
   return (
@@ -55,7 +62,7 @@ export function PictureOption({ path, name, size, captioned, selected, onPick }:
       )}
     </Pressable>
   );
-}
+});
 
 const useStyles = makeStyles(({ colors, edge }) => ({
   option: {

@@ -7,12 +7,11 @@ import { Chip, Wrap } from '@/components/ui/Chip';
 import { Row } from '@/components/ui/Row';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { usePlan } from '@/hooks/usePlan';
-import type { RoutineDay } from '@/hooks/useRoutineDay';
 import { useSave } from '@/hooks/useSave';
 import { skipStep } from '@/services/routine/steps';
 import { daysAndLength, dotted, timeAndCategory } from '@/services/routine/wording';
 import { space, useTheme } from '@/theme';
-import type { RoutineStep } from '@/types/routine';
+import type { RoutineCategory, RoutineStep } from '@/types/routine';
 
 import { StepBadge } from './StepBadge';
 
@@ -24,20 +23,30 @@ const NARROWEST_WITH_BADGE = 220;
 
 interface Props {
   step: RoutineStep;
-  day: RoutineDay;
+  categories: RoutineCategory[];
+  today: string;
+  done: boolean;
+  uses24HourClock: boolean;
   readOnly: boolean;
   /** Says whether it is done today, and offers to skip it. */
   forToday: boolean;
 }
 
-export const StepRow = memo(function StepRow({ step, day, readOnly, forToday }: Props): ReactNode {
+export const StepRow = memo(function StepRow({
+  step,
+  categories,
+  today,
+  done,
+  uses24HourClock,
+  readOnly,
+  forToday,
+}: Props): ReactNode {
   const navigation = useNavigation();
   const { colors, fontScale } = useTheme();
   const hasRoomForBadge = !useIsNarrow(NARROWEST_WITH_BADGE);
   const plan = usePlan();
   const save = useSave();
-  const { categories } = day.routine;
-  const skipped = step.skippedOn === day.date;
+  const skipped = step.skippedOn === today;
   const verb = skipped ? 'Bring back' : 'Skip';
 
   return (
@@ -47,8 +56,8 @@ export const StepRow = memo(function StepRow({ step, day, readOnly, forToday }: 
           label={step.label}
           detail={dotted(
             skipped && 'Skipped today',
-            forToday && day.tickedIds.includes(step.id) && 'Done',
-            timeAndCategory(step, categories, day.uses24HourClock),
+            forToday && done && 'Done',
+            timeAndCategory(step, categories, uses24HourClock),
             !forToday && daysAndLength(step),
             readOnly && 'Read-only',
           )}
@@ -70,7 +79,7 @@ export const StepRow = memo(function StepRow({ step, day, readOnly, forToday }: 
             label={verb}
             name={`${verb} ${step.label} today`}
             selected={skipped}
-            onPress={() => save(skipStep(step.id, skipped ? null : day.date, plan))}
+            onPress={() => save(skipStep(step.id, skipped ? null : today, plan))}
           />
         </View>
       )}

@@ -1,5 +1,5 @@
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
-import { useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { memo, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList, { reorderItems, useReorderableDrag } from 'react-native-reorderable-list';
@@ -13,7 +13,13 @@ import { pageContent } from './Screen';
 
 const HOLD_MS = 200;
 
-function Handle({ name, onPress }: { name: string; onPress(): void }): ReactNode {
+interface HandleProps {
+  itemKey: string;
+  name: string;
+  onPress(itemKey: string): void;
+}
+
+const Handle = memo(function Handle({ itemKey, name, onPress }: HandleProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
   const { system } = useBurrow().device;
@@ -32,7 +38,7 @@ function Handle({ name, onPress }: { name: string; onPress(): void }): ReactNode
       role="button"
       aria-label={`Move ${name}`}
       delayLongPress={HOLD_MS}
-      onPress={() => !lifted.current && onPress()}
+      onPress={() => !lifted.current && onPress(itemKey)}
       onLongPress={lift}
       // A finger holds first, to tell a drag from a scroll. A mouse has no need to.
       onPointerMove={({ nativeEvent: { pointerType, buttons } }) => {
@@ -45,7 +51,7 @@ function Handle({ name, onPress }: { name: string; onPress(): void }): ReactNode
       <GripVertical color={colors.quiet} size={24} />
     </Pressable>
   );
-}
+});
 
 interface Props<T> {
   items: T[];
@@ -107,6 +113,7 @@ export function ReorderList<T>({
         keyExtractor={keyOf}
         panGesture={pan}
         onReorder={({ from, to }) => move(from, to)}
+        maxToRenderPerBatch={4}
         windowSize={5}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
@@ -119,7 +126,7 @@ export function ReorderList<T>({
           <Card flush style={styles.card}>
             <View style={styles.item}>{renderItem(item)}</View>
             {places.length > 1 && canMove(item, index) && (
-              <Handle name={nameOf(item)} onPress={() => setAskingKey(keyOf(item))} />
+              <Handle name={nameOf(item)} itemKey={keyOf(item)} onPress={setAskingKey} />
             )}
           </Card>
         )}
