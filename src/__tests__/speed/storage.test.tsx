@@ -23,7 +23,10 @@ describe('launch, up to the first word', () => {
 
   test('reads one board, no check-in and no ticks', async () => {
     const reads = await readsOf('large');
-    const under = (prefix: string) => reads.filter((target) => target.includes(prefix));
+    // A record has two copies, under one name.
+    const under = (prefix: string) => [
+      ...new Set(reads.flatMap((target) => target.split(prefix)[1] ?? [])),
+    ];
     expect(under(TILES_PREFIX)).toHaveLength(1);
     expect([...under(CHECK_INS_PREFIX), ...under(TICKS_PREFIX)]).toEqual([]);
   });
