@@ -20,7 +20,7 @@ test('a keyboard alone talks, unlocks and changes a tile', async ({ app, page })
   await expect.poll(app.heard).toEqual(['juice']);
 
   await keyIn(app, 'Home', 'Grown-ups', ...'1234', 'OK', 'Boards', 'My words', 'juice');
-  for (const choice of ['Green: actions', 'Hide for now']) {
+  for (const choice of ['Picture: none', 'Green: actions', 'Hide for now']) {
     await keyIn(app, choice);
     await expect(app.control(choice)).toBeChecked();
   }

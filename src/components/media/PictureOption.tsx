@@ -1,8 +1,9 @@
 import Check from 'lucide-react-native/icons/check';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { memo, type ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
+import { Choosable } from '@/components/ui/Choosable';
 import { FittedLabel } from '@/components/ui/FittedLabel';
 import { Picture } from '@/components/ui/Picture';
 import { makeStyles, pressedLook, radius, useTheme } from '@/theme';
@@ -33,7 +34,7 @@ export const PictureOption = memo(function PictureOption({
   const styles = useStyles();
   const { colors } = useTheme();
   return (
-    <Pressable
+    <Choosable
       role="radio"
       aria-label={`Picture: ${name}`}
       aria-checked={selected}
@@ -60,7 +61,7 @@ export const PictureOption = memo(function PictureOption({
           <Check color={colors.onPrimary} size={14} strokeWidth={3} />
         </View>
       )}
-    </Pressable>
+    </Choosable>
   );
 });
 
