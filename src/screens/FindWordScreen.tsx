@@ -1,11 +1,12 @@
 import { useDeferredValue, useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { ActivityIndicator, FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Field } from '@/components/ui/Field';
 import { Notice } from '@/components/ui/Notice';
 import { pageContent, Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { Waiting } from '@/components/ui/Waiting';
 import { FoundWordRow } from '@/components/words/FoundWordRow';
 import { useBurrow } from '@/hooks/useBurrow';
 import { useVocabulary } from '@/hooks/useVocabulary';
@@ -72,9 +73,7 @@ export default function FindWordScreen(): ReactNode {
             </Text>
           </>
         }
-        ListEmptyComponent={
-          vocabulary || !query ? nothing : <ActivityIndicator aria-label="Searching" />
-        }
+        ListEmptyComponent={vocabulary || !query ? nothing : <Waiting label="Searching" />}
       />
     </Screen>
   );

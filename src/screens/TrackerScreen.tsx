@@ -6,13 +6,10 @@ import Search from 'lucide-react-native/icons/search';
 import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, type FlatList } from 'react-native';
 
+import { SubscriptionButton } from '@/components/subscription/SubscriptionButton';
 import { Averages } from '@/components/tracker/Averages';
 import { CheckInList } from '@/components/tracker/CheckInList';
-import {
-  ReadOnlyNotice,
-  LeftOutNotice,
-  SubscriptionButton,
-} from '@/components/tracker/TrackerNotices';
+import { ReadOnlyNotice, LeftOutNotice } from '@/components/tracker/TrackerNotices';
 import { Button } from '@/components/ui/Button';
 import { Wrap } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';

@@ -3,6 +3,7 @@ import Trash from 'lucide-react-native/icons/trash-2';
 import { memo, type ReactNode } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 
+import { SubscriptionButton } from '@/components/subscription/SubscriptionButton';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Screen } from '@/components/ui/Screen';
@@ -24,7 +25,7 @@ import { EntriesField } from './EntriesField';
 import { NotesField } from './NotesField';
 import { RatingField } from './RatingField';
 import { SleepField } from './SleepField';
-import { ReadOnlyNotice, SubscriptionButton } from './TrackerNotices';
+import { ReadOnlyNotice } from './TrackerNotices';
 
 interface FieldsProps extends Omit<CheckInStart, 'defaults'> {
   form: UseFormReturn<CheckInValues>;

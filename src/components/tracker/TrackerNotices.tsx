@@ -1,7 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import type { Held } from '@/services/records/records';
 
@@ -20,10 +18,4 @@ export function ReadOnlyNotice(): ReactNode {
   return (
     <Notice text="Your check-ins are still here to read or delete. Adding or changing one needs a subscription." />
   );
-}
-
-/** Stands in for the main action once the plan has no tracker. */
-export function SubscriptionButton(): ReactNode {
-  const navigation = useNavigation();
-  return <Button label="See Subscription" onPress={() => navigation.navigate('Subscription')} />;
 }
