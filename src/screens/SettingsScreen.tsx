@@ -8,6 +8,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Type from 'lucide-react-native/icons/type';
 import Volume from 'lucide-react-native/icons/volume-2';
+import Wind from 'lucide-react-native/icons/wind';
 import type { ReactNode } from 'react';
 
 import { ChildPhoto } from '@/components/home/ChildPhoto';
@@ -50,6 +51,12 @@ export default function SettingsScreen({ navigation }: ScreenProps<'Settings'>):
           detail="For stray or repeated taps"
           icon={Hand}
           onPress={() => navigate('TouchAids')}
+        />
+        <Row
+          label="Routine and breathing"
+          detail="First, Then and the breathing cues"
+          icon={Wind}
+          onPress={() => navigate('CalmSettings')}
         />
       </Card>
       <Card flush>
