@@ -9,6 +9,7 @@ test('the ring empties by the clock, even with Reduce Motion on', async ({ app, 
   const start = Date.now();
   await page.clock.setFixedTime(start);
   await app.tap('Calm Down', 'Timer', '2 minutes');
+  await page.getByRole('timer').waitFor();
   const fullness = () =>
     page.locator('circle[stroke-dasharray]:visible').evaluate((arc) => {
       const { strokeDashoffset, strokeDasharray } = getComputedStyle(arc);
