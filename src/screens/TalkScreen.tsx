@@ -31,8 +31,11 @@ export default function TalkScreen(): ReactNode {
   const { stripHeight, grid, pages, page, turnTo } = useTalkLayout(board, tiles);
 
   const choose = useCallback(
-    (tile: Tile) =>
-      tile.linkBoardId ? void followTrail(trailTo(tile.linkBoardId, trail)) : sayTile(tile),
+    (tile: Tile) => {
+      // A link's label names a board. It is a word as well only if it was given something to say.
+      if (!tile.linkBoardId || tile.spokenAs || tile.audioPath) sayTile(tile);
+      if (tile.linkBoardId) void followTrail(trailTo(tile.linkBoardId, trail));
+    },
     [followTrail, sayTile, trail],
   );
 

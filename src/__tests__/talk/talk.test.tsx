@@ -220,6 +220,18 @@ describe('a tile that links to a board', () => {
     expect(hasControl('Back')).toBe(false);
   });
 
+  test('also speaks where it has something of its own to say', async () => {
+    const phone = await openTalk({
+      family: 'premium',
+      before: (phone) =>
+        linkGoToPlay(phone).then(() => saveTileChanges(phone, 'go', { spokenAs: 'let us go' })),
+    });
+    await tap('go', 'bubbles');
+    await wait(1000);
+    expect(phone.heard()).toEqual(['let us go', 'bubbles']);
+    expect(sentence()).toEqual(['go', 'bubbles']);
+  });
+
   test('speaks like any other once the board is out of reach', async () => {
     const phone = await openTalk({
       family: 'premium',

@@ -17,7 +17,7 @@ const StripWord = memo(function StripWord(props: TileFaceProps): ReactNode {
       aria-label={props.tile.label}
       style={tileBox(props.tile.color, props, highContrast)}
     >
-      <TileContent {...props} />
+      <TileContent {...props} tile={{ ...props.tile, linkBoardId: null }} />
     </View>
   );
 });
