@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { View } from 'react-native';
 
-import { openPinPad, touch, wait } from '../launchApp';
+import { newFinger, openPinPad, touch, wait } from '../launchApp';
 
 type Element = typeof screen.root;
 
@@ -35,8 +35,7 @@ export function createHand() {
   const points = () => down.map(({ point }) => point);
 
   View.prototype.getBoundingClientRect = function () {
-    const left = nameOf(this) === aimedAt ? 0 : -100;
-    return { left, right: left + 100, top: 0, bottom: 100 };
+    return { left: 0, right: nameOf(this) === aimedAt ? Infinity : 0, top: 0, bottom: Infinity };
   };
 
   function send({ element, point }: (typeof down)[number], handler: string) {
@@ -55,7 +54,7 @@ export function createHand() {
   }
 
   function land(element: Element) {
-    const finger = { element, point: { identifier: identifier++, pageX: 50, pageY: 50 } };
+    const finger = { element, point: { ...newFinger(), identifier: identifier++ } };
     aimedAt = nameOf(element);
     down.push(finger);
     send(finger, 'onTouchStart');

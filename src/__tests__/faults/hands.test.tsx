@@ -8,7 +8,7 @@ import { saveSettings } from '../../../test/arrange';
 import { copyOf, createTally, SEED, start } from '../../../test/faults/bench';
 import { createHand, glance, nameOf } from '../../../test/faults/hands';
 import { createHousehold } from '../../../test/faults/household';
-import { launchApp, pressAndroidBack, setPresence, wait } from '../../../test/launchApp';
+import { control, launchApp, pressAndroidBack, setPresence, wait } from '../../../test/launchApp';
 
 // CHILD_ACTIONS=10000 gives the long run.
 const ACTIONS = Number(process.env.CHILD_ACTIONS ?? 500);
@@ -46,7 +46,7 @@ const action = fc.record({
 async function expectAVoice(phone, hand) {
   hand.liftAll('onTouchCancel');
   const pressIfThere = async (name, ms) => {
-    const found = glance().controls.find((control) => nameOf(control) === name);
+    const found = glance().controls.find((each) => nameOf(each) === name);
     if (found) await hand.press(found, ms);
     await wait();
   };
@@ -96,7 +96,9 @@ test.each([
       await wait(pauseMs);
       if ((actions.length - 1 - index) % VOICE_CHECK_EVERY > 0) continue;
       await expectAVoice(phone, hand);
-      await hand.press(glance().controls[0]);
+      await hand.press(control('Home'));
+      // The preset's mocks keep every call, which adds up over a long run.
+      jest.clearAllMocks();
     }
 
     expect(Object.keys(SCREEN_GROUPS.kid)).toEqual(expect.arrayContaining([...visited]));
