@@ -36,3 +36,19 @@ test('scrolling reads earlier months, and draws only the days nearby', async ({ 
   }).toPass({ intervals: [100], timeout: 120_000 });
   await expect.poll(() => app.control(/Mood \d out of 5/).count()).toBeLessThan(45);
 });
+
+test('the form says that more lies below, and taps alone reach its end', async ({ app, page }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await app.open('family=premium');
+  await app.unlock();
+  await app.tap('Tracker', 'Add check-in');
+  await expect(app.control('school')).not.toBeInViewport();
+  await app.tap('More below');
+  await expect(app.control('school')).toBeInViewport({ ratio: 1 });
+
+  await expect(async () => {
+    await app.control('More below').tap({ force: true });
+    await expect(app.control('More below')).toBeDisabled({ timeout: 1000 });
+  }).toPass({ timeout: 60_000 });
+  await expect(page.getByRole('textbox', { name: 'Notes' })).toBeInViewport({ ratio: 1 });
+});

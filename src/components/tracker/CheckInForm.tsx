@@ -6,7 +6,6 @@ import type { UseFormReturn } from 'react-hook-form';
 import { SubscriptionButton } from '@/components/subscription/SubscriptionButton';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Screen } from '@/components/ui/Screen';
 import { useBurrowState } from '@/hooks/useBurrow';
 import { useDeleteCheckIn } from '@/hooks/useDeleteCheckIn';
 import { useDraftForm } from '@/hooks/useDraftForm';
@@ -22,6 +21,7 @@ import type { CheckInStart } from '@/services/tracker/start';
 
 import { DayField } from './DayField';
 import { EntriesField } from './EntriesField';
+import { LongForm } from './LongForm';
 import { NotesField } from './NotesField';
 import { RatingField } from './RatingField';
 import { SleepField } from './SleepField';
@@ -77,7 +77,7 @@ export function CheckInForm({ original, defaults, suggestions }: CheckInStart): 
   });
 
   return (
-    <Screen
+    <LongForm
       title="Check-in"
       action={
         original && (
@@ -90,6 +90,6 @@ export function CheckInForm({ original, defaults, suggestions }: CheckInStart): 
     >
       {!inPlan && <ReadOnlyNotice />}
       <CheckInFields form={form} original={original} suggestions={suggestions} />
-    </Screen>
+    </LongForm>
   );
 }
