@@ -17,6 +17,7 @@ import { StepBadge } from './StepBadge';
 
 /** Skip drops to a line of its own before it would squeeze the words narrower than this. */
 const LEAST_WORDS = 110;
+const LETTER_WIDTH = 10;
 const BADGE_ROOM = 90;
 /** With large text on a narrower page, the picture would make a long word break. */
 const NARROWEST_WITH_BADGE = 220;
@@ -48,10 +49,12 @@ export const StepRow = memo(function StepRow({
   const save = useSave();
   const skipped = step.skippedOn === today;
   const verb = skipped ? 'Bring back' : 'Skip';
+  const longestWord = Math.max(...step.label.split(' ').map(({ length }) => length));
+  const wordsRoom = Math.max(LEAST_WORDS, longestWord * LETTER_WIDTH) * fontScale;
 
   return (
     <Wrap style={styles.line}>
-      <View style={[styles.row, { flexBasis: BADGE_ROOM + LEAST_WORDS * fontScale }]}>
+      <View style={[styles.row, { flexBasis: BADGE_ROOM + wordsRoom }]}>
         <Row
           label={step.label}
           detail={dotted(
