@@ -2,7 +2,8 @@ import { useState, type ReactNode } from 'react';
 
 import { BoardForm } from '@/components/boards/BoardForm';
 import { ReadOnlyNotice } from '@/components/boards/BoardNotices';
-import { boardDeletion, DeleteButton } from '@/components/boards/DeleteButton';
+import { boardDeletion } from '@/components/boards/deletions';
+import { DeleteButton } from '@/components/ui/DeleteButton';
 import { Screen } from '@/components/ui/Screen';
 import { usePlan } from '@/hooks/usePlan';
 import { useBoards } from '@/hooks/useRecord';

@@ -5,10 +5,10 @@ import { useCallback, type ReactNode } from 'react';
 
 import { BoardLimit, BoardTip } from '@/components/boards/BoardAdvice';
 import { BoardCanvas } from '@/components/boards/BoardCanvas';
-import { IfReadable } from '@/components/boards/BoardNotices';
 import { RowPager } from '@/components/boards/RowPager';
 import { Button } from '@/components/ui/Button';
 import { Wrap } from '@/components/ui/Chip';
+import { IfReadable } from '@/components/ui/IfReadable';
 import { Screen } from '@/components/ui/Screen';
 import { WrapButton } from '@/components/ui/WrapButton';
 import { useEditedBoard } from '@/hooks/useEditedBoard';

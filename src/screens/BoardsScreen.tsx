@@ -6,10 +6,11 @@ import Shapes from 'lucide-react-native/icons/shapes';
 import { useMemo, useState, type ReactNode } from 'react';
 
 import { BoardLine } from '@/components/boards/BoardLine';
-import { IfReadable, ReadOnlyNotice } from '@/components/boards/BoardNotices';
+import { ReadOnlyNotice } from '@/components/boards/BoardNotices';
 import { Button } from '@/components/ui/Button';
 import { Wrap } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { IfReadable } from '@/components/ui/IfReadable';
 import { ReorderList } from '@/components/ui/ReorderList';
 import { Screen } from '@/components/ui/Screen';
 import { WrapButton } from '@/components/ui/WrapButton';

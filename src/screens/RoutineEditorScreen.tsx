@@ -6,6 +6,7 @@ import { EditorHeader, type Showing } from '@/components/routine/EditorHeader';
 import { StepRow } from '@/components/routine/StepRow';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { IfReadable } from '@/components/ui/IfReadable';
 import { ReorderList } from '@/components/ui/ReorderList';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
@@ -14,6 +15,7 @@ import { useRoutineDay } from '@/hooks/useRoutineDay';
 import { useSave } from '@/hooks/useSave';
 import { hasRoom, stepsInPlan } from '@/services/billing/plan';
 import { stepsOfWeekday, weekdayOf } from '@/services/routine/day';
+import { routineRecord } from '@/services/routine/records';
 import { moveStep } from '@/services/routine/steps';
 import type { ScreenProps } from '@/types/routes';
 
@@ -48,7 +50,7 @@ export default function RoutineEditorScreen({
   return (
     <Screen
       title="Routine"
-      scroll={false}
+      scroll={day.state === 'unreadable'}
       action={
         <Button
           label="Routine and breathing options"
@@ -60,47 +62,42 @@ export default function RoutineEditorScreen({
       }
       footer={<Button label="Add step" icon={Plus} disabled={day.state !== 'read'} onPress={add} />}
     >
-      {day.state === 'unreadable' && (
-        <EmptyState
-          picture="mascot-puzzled"
-          title="The routine could not be read"
-          message="Nothing has been changed. Close Dayburrow and open it again."
-        />
-      )}
-      {day.state === 'read' && (
-        <ReorderList
-          items={listed}
-          keyOf={(step) => step.id}
-          nameOf={(step) => step.label}
-          canMove={(step) => showing !== 'today' && editable.has(step)}
-          onMove={move}
-          renderItem={(step) => (
-            <StepRow
-              step={step}
-              categories={day.routine.categories}
-              today={day.date}
-              done={day.tickedIds.includes(step.id)}
-              uses24HourClock={day.uses24HourClock}
-              readOnly={!editable.has(step)}
-              forToday={showing === 'today'}
-            />
-          )}
-          header={<EditorHeader day={day} showing={showing} onShow={show} />}
-          footer={
-            listed.length > 0 ? (
-              <Text size="small" tone="quiet">
-                {showing === 'today' ? ABOUT_SKIPPING : ABOUT_MOVING}
-              </Text>
-            ) : null
-          }
-          empty={
-            <EmptyState
-              title={showing === 'all' ? 'No steps yet' : 'No steps on this day'}
-              message="Add a step, or start from a ready-made routine."
-            />
-          }
-        />
-      )}
+      <IfReadable record={routineRecord} things="steps">
+        {day.state === 'read' && (
+          <ReorderList
+            items={listed}
+            keyOf={(step) => step.id}
+            nameOf={(step) => step.label}
+            canMove={(step) => showing !== 'today' && editable.has(step)}
+            onMove={move}
+            renderItem={(step) => (
+              <StepRow
+                step={step}
+                categories={day.routine.categories}
+                today={day.date}
+                done={day.tickedIds.includes(step.id)}
+                uses24HourClock={day.uses24HourClock}
+                readOnly={!editable.has(step)}
+                forToday={showing === 'today'}
+              />
+            )}
+            header={<EditorHeader day={day} showing={showing} onShow={show} />}
+            footer={
+              listed.length > 0 ? (
+                <Text size="small" tone="quiet">
+                  {showing === 'today' ? ABOUT_SKIPPING : ABOUT_MOVING}
+                </Text>
+              ) : null
+            }
+            empty={
+              <EmptyState
+                title={showing === 'all' ? 'No steps yet' : 'No steps on this day'}
+                message="Add a step, or start from a ready-made routine."
+              />
+            }
+          />
+        )}
+      </IfReadable>
     </Screen>
   );
 }

@@ -1,10 +1,11 @@
 import { useState, type ReactNode } from 'react';
 
 import { ReadOnlyNotice } from '@/components/boards/BoardNotices';
-import { DeleteButton, tileDeletion } from '@/components/boards/DeleteButton';
+import { tileDeletion } from '@/components/boards/deletions';
 import { TileForm } from '@/components/boards/TileForm';
 import { TileFace } from '@/components/talk/TileFace';
 import { Card } from '@/components/ui/Card';
+import { DeleteButton } from '@/components/ui/DeleteButton';
 import { Screen } from '@/components/ui/Screen';
 import { useEditedBoard } from '@/hooks/useEditedBoard';
 import { freeSlots } from '@/services/boards/slots';

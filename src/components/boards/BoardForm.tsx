@@ -4,6 +4,7 @@ import { useController, useWatch } from 'react-hook-form';
 import { PictureField } from '@/components/media/PictureField';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { DeleteButton } from '@/components/ui/DeleteButton';
 import { FormField } from '@/components/ui/Field';
 import { Screen } from '@/components/ui/Screen';
 import { Toggle } from '@/components/ui/Toggle';
@@ -15,7 +16,7 @@ import { boardForm, boardValues, changeBoard, createBoard } from '@/services/boa
 import type { Board } from '@/types/talk';
 
 import { BoardShape } from './BoardShape';
-import { boardDeletion, DeleteButton } from './DeleteButton';
+import { boardDeletion } from './deletions';
 
 interface Props {
   board: Board;

@@ -5,12 +5,13 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { DeleteButton } from '@/components/ui/DeleteButton';
 import { Row } from '@/components/ui/Row';
 import type { Listed } from '@/services/boards/listing';
 import { makeStyles, space, useTheme } from '@/theme';
 
 import { BoardPicture } from './BoardPicture';
-import { DeleteButton, setDeletion } from './DeleteButton';
+import { setDeletion } from './deletions';
 
 interface Props extends Listed {
   readOnly: boolean;

@@ -4,6 +4,7 @@ import type { UseFormReturn } from 'react-hook-form';
 import { ColorField } from '@/components/media/ColorField';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { DeleteButton } from '@/components/ui/DeleteButton';
 import { Screen } from '@/components/ui/Screen';
 import { useBurrowState } from '@/hooks/useBurrow';
 import { useDraftForm } from '@/hooks/useDraftForm';
@@ -18,7 +19,7 @@ import {
 } from '@/services/boards/tileForm';
 import type { Tile } from '@/types/talk';
 
-import { DeleteButton, tileDeletion } from './DeleteButton';
+import { tileDeletion } from './deletions';
 import { TileOptions } from './TileOptions';
 import { TileWord } from './TileWord';
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { DeleteButton } from '@/components/boards/DeleteButton';
+import { DeleteButton } from '@/components/ui/DeleteButton';
 import { deleteCategory } from '@/services/routine/categoryForm';
 import { counted } from '@/services/text';
 import type { RoutineCategory } from '@/types/routine';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { DeleteButton } from '@/components/boards/DeleteButton';
+import { DeleteButton } from '@/components/ui/DeleteButton';
 import { deleteStep } from '@/services/routine/steps';
 import type { RoutineStep } from '@/types/routine';
 
