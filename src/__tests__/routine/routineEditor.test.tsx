@@ -67,6 +67,28 @@ describe('steps', () => {
     expect(hasControl('Add step')).toBe(true);
   });
 
+  test('a new step says where it has gone, which may be out of view', async () => {
+    await openEditor({ family: 'premium' });
+    await tap('Add step');
+    await type('Label', 'Medicine');
+    await tap('Morning', 'Save');
+    expect(screen.getByRole('alert')).toHaveTextContent('Added after “Shoes on”.');
+  });
+
+  test('steps that could not be read can be tried again', async () => {
+    const phone = await launchApp({ family: 'demo' });
+    phone.disk.beforeRead = (target) => {
+      if (target.includes('routine')) throw new Error('EIO');
+    };
+    await unlock();
+    await tap('Routine');
+    expect(screen.getByText('These steps could not be read')).toBeTruthy();
+    expect(control('Add step')).toBeDisabled();
+    phone.disk.beforeRead = () => {};
+    await tap('Try again');
+    expect(SAMPLE.filter(hasControl)).toEqual(SAMPLE);
+  });
+
   test('a step needs a label and a day, and a new category needs a name', async () => {
     const phone = await openEditor();
     await tap('Add step', 'Weekend', 'Saturday', 'Sunday', 'New category', 'Save');

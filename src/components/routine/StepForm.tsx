@@ -1,4 +1,5 @@
-import { memo, type ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { memo, useState, type ReactNode } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 
 import { PictureField } from '@/components/media/PictureField';
@@ -7,11 +8,15 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { FormField } from '@/components/ui/Field';
 import { Screen } from '@/components/ui/Screen';
+import { useBurrow } from '@/hooks/useBurrow';
 import { useDraftForm } from '@/hooks/useDraftForm';
 import { usePlan } from '@/hooks/usePlan';
 import { newStep } from '@/services/routine/blanks';
+import { routineRecord } from '@/services/routine/records';
 import { stepForm, valuesOf, type StepValues } from '@/services/routine/stepForm';
 import { saveStep } from '@/services/routine/steps';
+import { whereAdded } from '@/services/routine/wording';
+import { savedData } from '@/store/held';
 import type { RoutineCategory, RoutineStep } from '@/types/routine';
 
 import { CategoryField } from './CategoryField';
@@ -59,11 +64,19 @@ const StepFields = memo(function StepFields(props: FieldsProps): ReactNode {
 });
 
 export function StepForm({ step, categories }: Props): ReactNode {
+  const navigation = useNavigation();
+  const { store } = useBurrow();
   const plan = usePlan();
+  const [start] = useState(step ?? newStep);
   const { form, submit, saving, abandon } = useDraftForm({
     schema: stepForm,
-    defaults: valuesOf(step ?? newStep()),
-    edit: (values) => saveStep(step?.id, values, plan),
+    defaults: valuesOf(start),
+    edit: (values) => saveStep(step?.id, values, plan, start.id),
+    onSaved() {
+      const state = store.getState();
+      if (!step) state.tell(whereAdded(start.id, savedData(state, routineRecord).steps));
+      navigation.goBack();
+    },
   });
 
   return (

@@ -1,4 +1,5 @@
 import { hasRoom, stepsInPlan, type Plan } from '@/services/billing/plan';
+import { newId } from '@/services/ids';
 import { Refusal } from '@/services/records/saveFailure';
 import type { Edit } from '@/services/records/transaction';
 import type { RoutineStep } from '@/types/routine';
@@ -38,6 +39,7 @@ export function saveStep(
   id: string | undefined,
   { newCategory, ...values }: StepValues,
   plan: Plan,
+  idIfNew: string = newId(),
 ): Edit {
   return (transaction) =>
     transaction.update(routineRecord, ({ categories: present, steps }) => {
@@ -55,7 +57,7 @@ export function saveStep(
       if (id) return { categories, steps: withChanges(editable(id, steps, plan), changes, steps) };
       needRoom(plan, steps.length, 1);
       const place = placeFor(changes, { categories, steps });
-      return { categories, steps: insertedAt(place, newStep(changes), steps) };
+      return { categories, steps: insertedAt(place, newStep({ ...changes, id: idIfNew }), steps) };
     });
 }
 

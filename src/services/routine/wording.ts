@@ -22,3 +22,10 @@ export function timeAndCategory(
 export function daysAndLength({ weekdays, minutes }: RoutineStep): string {
   return dotted(daysInWords(weekdays), minutes !== null && `${minutes}\u00A0min`);
 }
+
+/** A new step goes in by its time or its category, which may be out of view. */
+export function whereAdded(id: string, steps: RoutineStep[]): string {
+  const place = steps.findIndex((step) => step.id === id);
+  const before = steps[place - 1];
+  return before ? `Added after “${before.label}”.` : 'Added at the start of the day.';
+}
