@@ -1,6 +1,6 @@
 import type { PlaybackEvents, Sound, Speech, SpeechStyle } from '@/services/device/Device';
 
-export const SOUND_MS = 400;
+const SOUND_MS = 400;
 
 export interface Heard extends Partial<SpeechStyle> {
   /** The spoken text, "clip:<the file's text>" or "chime". */

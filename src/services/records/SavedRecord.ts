@@ -1,7 +1,7 @@
 import type { ZodType } from 'zod';
 
 /** Raise this, and migrate in `decode`, when a released format changes. */
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 /** Names one saved record and says what it may hold. */
 export interface SavedRecord<T> {

@@ -4,7 +4,7 @@ import type { Tile } from '@/types/talk';
 import { heldData } from '../held';
 import type { Slice } from '../types';
 
-export const SENTENCE_LIMIT = 20;
+const SENTENCE_LIMIT = 20;
 
 export interface SentenceSlice {
   sentence: Tile[];

@@ -66,7 +66,7 @@ const ATTRIBUTES = new Map([
 
 const plain = (value: string): string => value.replace(/["']/g, '').replace(/\s+/g, ' ').trim();
 
-export function allowedStyle(declarations: string): string {
+function allowedStyle(declarations: string): string {
   return declarations
     .split(';')
     .flatMap((declaration) => {
