@@ -5,7 +5,7 @@ import { KidButton } from '@/components/kid/KidButton';
 import { KidHeader, KidRow, KidScreen } from '@/components/kid/KidScreen';
 import { BoardTabs } from '@/components/talk/BoardTabs';
 import { PageArrows } from '@/components/talk/PageArrows';
-import { SentenceButtons } from '@/components/talk/SentenceButtons';
+import { EraseButtons, SpeakButton } from '@/components/talk/SentenceButtons';
 import { SentenceStrip } from '@/components/talk/SentenceStrip';
 import { TileGrid } from '@/components/talk/TileGrid';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -39,9 +39,11 @@ export default function TalkScreen(): ReactNode {
     [followTrail, sayTile, trail],
   );
 
-  const arrows = <PageArrows pages={pages} page={page} onTurn={turnTo} />;
+  // Upright, the arrows stay even with one page, so that the buttons beside them never move.
+  const arrows = <PageArrows pages={pages} page={page} grow={!sideways} onTurn={turnTo} />;
+  const arrowsInHeader = sideways && pages.length > 1;
   const canGoBack = trail.length > 1;
-  const headerButtons = 1 + (canGoBack ? 1 : 0) + (sideways && pages.length > 1 ? 2 : 0);
+  const headerButtons = 1 + (canGoBack ? 1 : 0) + (arrowsInHeader ? 2 : 0);
 
   return (
     <KidScreen>
@@ -53,7 +55,7 @@ export default function TalkScreen(): ReactNode {
             width={width - headerButtons * (button + space.sm)}
           />
         )}
-        {sideways && arrows}
+        {arrowsInHeader && arrows}
         {canGoBack && (
           <KidButton
             label="Back"
@@ -65,12 +67,13 @@ export default function TalkScreen(): ReactNode {
       </KidHeader>
       <KidRow>
         <SentenceStrip height={stripHeight} />
-        {sideways && <SentenceButtons />}
+        <SpeakButton />
+        {sideways && <EraseButtons />}
       </KidRow>
       {!sideways && (
         <KidRow>
           {arrows}
-          <SentenceButtons grow />
+          <EraseButtons grow />
         </KidRow>
       )}
       {board && tiles?.length !== 0 ? (

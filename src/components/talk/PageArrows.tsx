@@ -7,12 +7,12 @@ import { KidButton } from '@/components/kid/KidButton';
 interface Props {
   pages: number[];
   page: number;
+  grow: boolean;
   onTurn(page: number): void;
 }
 
 /** Reaches the rows that do not fit, by taps alone. */
-export function PageArrows({ pages, page, onTurn }: Props): ReactNode {
-  if (pages.length < 2) return null;
+export function PageArrows({ pages, page, grow, onTurn }: Props): ReactNode {
   const above = pages[pages.indexOf(page) - 1];
   const below = pages[pages.indexOf(page) + 1];
   return (
@@ -21,6 +21,7 @@ export function PageArrows({ pages, page, onTurn }: Props): ReactNode {
         label="Page up"
         caption="Up"
         icon={ArrowUp}
+        grow={grow}
         disabled={above === undefined}
         onPress={() => onTurn(above ?? page)}
       />
@@ -28,6 +29,7 @@ export function PageArrows({ pages, page, onTurn }: Props): ReactNode {
         label="Page down"
         caption="Down"
         icon={ArrowDown}
+        grow={grow}
         disabled={below === undefined}
         onPress={() => onTurn(below ?? page)}
       />

@@ -4,22 +4,28 @@ import Volume from 'lucide-react-native/icons/volume-2';
 import type { ReactNode } from 'react';
 
 import { KidButton } from '@/components/kid/KidButton';
-import { useBurrow } from '@/hooks/useBurrow';
+import { useBurrowState } from '@/hooks/useBurrow';
 
-export function SentenceButtons({ grow }: { grow?: boolean }): ReactNode {
-  const { saySentence, deleteLastWord, clearSentence } = useBurrow().store.getState();
+export function SpeakButton(): ReactNode {
+  const saySentence = useBurrowState((state) => state.saySentence);
+  return (
+    <KidButton label="Speak all" caption="Speak" icon={Volume} primary onPress={saySentence} />
+  );
+}
+
+export function EraseButtons({ grow }: { grow?: boolean }): ReactNode {
+  const deleteLastWord = useBurrowState((state) => state.deleteLastWord);
+  const clearSentence = useBurrowState((state) => state.clearSentence);
   return (
     <>
       <KidButton
-        label="Speak all"
-        caption="Speak"
-        icon={Volume}
-        primary
+        label="Delete last"
+        caption="Delete"
+        icon={Delete}
         grow={grow}
-        onPress={saySentence}
+        onPress={deleteLastWord}
       />
-      <KidButton label="Delete last" caption="Delete" icon={Delete} onPress={deleteLastWord} />
-      <KidButton label="Clear" icon={Trash} onPress={clearSentence} />
+      <KidButton label="Clear" icon={Trash} grow={grow} onPress={clearSentence} />
     </>
   );
 }

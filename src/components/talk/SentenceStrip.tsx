@@ -32,6 +32,7 @@ export const SentenceStrip = memo(function SentenceStrip({
   const sentence = useBurrowState((state) => state.sentence);
   const overflowed = useBurrowState((state) => state.sentenceOverflowed);
   const scroller = useRef<ScrollView>(null);
+  const showNewest = (): void => scroller.current?.scrollToEnd({ animated: false });
   const side = height - 2 * (space.xs + edge);
 
   return (
@@ -44,7 +45,8 @@ export const SentenceStrip = memo(function SentenceStrip({
         horizontal
         tabIndex={0}
         showsHorizontalScrollIndicator={false}
-        onContentSizeChange={() => scroller.current?.scrollToEnd({ animated: false })}
+        onContentSizeChange={showNewest}
+        onLayout={showNewest}
       >
         <View role="list" aria-label="Sentence" style={styles.words}>
           {sentence.map((tile, index) => (
