@@ -113,7 +113,6 @@ export function ReorderList<T>({
         keyExtractor={keyOf}
         panGesture={pan}
         onReorder={({ from, to }) => move(from, to)}
-        maxToRenderPerBatch={4}
         windowSize={5}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
