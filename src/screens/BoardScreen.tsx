@@ -40,7 +40,7 @@ export default function BoardScreen({ navigation, route }: ScreenProps<'Board'>)
   return (
     <Screen
       title={board.name}
-      titleLines={1}
+      fitTitle
       scroll={false}
       action={
         <Button

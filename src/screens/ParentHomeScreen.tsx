@@ -35,7 +35,7 @@ export default function ParentHomeScreen({ navigation }: ScreenProps<'ParentHome
   return (
     <Screen
       title="Parent mode"
-      titleLines={1}
+      fitTitle
       onBack={null}
       scrollRef={page}
       action={

@@ -17,7 +17,7 @@ export interface Theme extends Look {
   colors: Palette;
   /** The width of a card's or a control's edge. */
   edge: number;
-  text(size: TextSize, weight?: Weight): TextStyle;
+  text(size: TextSize, weight?: Weight): TextStyle & { fontSize: number; lineHeight: number };
 }
 
 export function themeFor(look: Look): Theme {

@@ -8,12 +8,13 @@ import { useBurrow } from '@/hooks/useBurrow';
 import { maxWidth, space, target } from '@/theme';
 
 import { Button } from './Button';
+import { FittedTitle } from './FittedTitle';
 import { Text } from './Text';
 
 interface Props {
   title: string;
-  /** 1 for a name that the parent typed, whose long words a second line would break. */
-  titleLines?: 1 | 2;
+  /** Shrinks the title to the header, as for a typed name whose long words would break. */
+  fitTitle?: boolean;
   children?: ReactNode;
   /** Goes to the screen before, unless given. Null leaves the back button out. */
   onBack?: (() => void) | null;
@@ -29,7 +30,7 @@ interface Props {
 /** A parent screen: a header, a column of cards, and perhaps a footer. */
 export function Screen({
   title,
-  titleLines = 2,
+  fitTitle,
   children,
   onBack,
   action,
@@ -52,9 +53,13 @@ export function Screen({
               onPress={onBack ?? navigation.goBack}
             />
           )}
-          <Text role="heading" size="title" bold numberOfLines={titleLines} style={styles.fill}>
-            {title}
-          </Text>
+          {fitTitle ? (
+            <FittedTitle buttons={onBack === null ? 1 : 2}>{title}</FittedTitle>
+          ) : (
+            <Text role="heading" size="title" bold numberOfLines={2} style={styles.fill}>
+              {title}
+            </Text>
+          )}
           {action}
         </View>
         {scroll ? (
