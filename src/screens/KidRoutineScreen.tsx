@@ -17,11 +17,13 @@ export default function KidRoutineScreen(): ReactNode {
   if (day.steps.length === 0) {
     return (
       <VoicedScreen>
-        {day.state === 'read' && <EmptyState title="No steps yet — ask a grown-up to add some." />}
+        {day.state === 'read' && (
+          <EmptyState title={'No steps yet —\nask a grown-up to add some.'} />
+        )}
         {day.state === 'unreadable' && (
           <EmptyState
             picture="mascot-puzzled"
-            title="The steps won’t open — ask a grown-up for help."
+            title={'The steps won’t open —\nask a grown-up for help.'}
           />
         )}
       </VoicedScreen>

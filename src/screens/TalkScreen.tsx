@@ -86,7 +86,7 @@ export default function TalkScreen(): ReactNode {
           onChoose={choose}
         />
       ) : (
-        <EmptyState title="No words yet — ask a grown-up to add some." />
+        <EmptyState title={'No words yet —\nask a grown-up to add some.'} />
       )}
     </KidScreen>
   );

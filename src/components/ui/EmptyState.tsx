@@ -14,6 +14,8 @@ const MASCOTS = {
   'mascot-puzzled': 'A puzzled rabbit',
 };
 
+const LOW_SCREEN = 480;
+
 interface Props {
   picture?: keyof typeof MASCOTS;
   title: string;
@@ -28,22 +30,28 @@ export function EmptyState({
   message,
   children,
 }: Props): ReactNode {
-  const { height } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
+  // A phone on its side has no height to spare, so the words go beside the picture.
+  const beside = width > height && height < LOW_SCREEN;
   return (
     <View style={styles.middle}>
-      <Picture
-        path={libraryPath(picture)}
-        label={MASCOTS[picture]}
-        size={Math.min(220, height / 5)}
-      />
-      <Text size="large" bold centered style={styles.words}>
-        {title}
-      </Text>
-      {!!message && (
-        <Text tone="quiet" centered style={styles.words}>
-          {message}
-        </Text>
-      )}
+      <View style={[styles.stack, beside && styles.row]}>
+        <Picture
+          path={libraryPath(picture)}
+          label={MASCOTS[picture]}
+          size={Math.min(220, height / (beside ? 4 : 5))}
+        />
+        <View style={beside ? styles.wordsBeside : styles.words}>
+          <Text size="large" bold centered={!beside}>
+            {title}
+          </Text>
+          {!!message && (
+            <Text tone="quiet" centered={!beside}>
+              {message}
+            </Text>
+          )}
+        </View>
+      </View>
       {children}
     </View>
   );
@@ -57,5 +65,8 @@ const styles = StyleSheet.create({
     gap: space.md,
     padding: space.sm,
   },
-  words: { width: '100%', maxWidth: 440 },
+  stack: { width: '100%', alignItems: 'center', justifyContent: 'center', gap: space.md },
+  row: { flexDirection: 'row' },
+  words: { width: '100%', maxWidth: 440, gap: space.md },
+  wordsBeside: { flexShrink: 1, maxWidth: 440, gap: space.xs },
 });
