@@ -46,19 +46,9 @@ export default function KidHomeScreen({ navigation }: ScreenProps<'KidHome'>): R
         <GrownUpsLock onOpen={openPad} />
       </KidRow>
       <View style={{ flexDirection: sideways ? 'row' : 'column', gap: gutter }}>
-        <HomeCard label="Talk" place="talk" {...card} onPress={() => navigation.navigate('Talk')} />
-        <HomeCard
-          label="Routine"
-          place="routine"
-          {...card}
-          onPress={() => navigation.navigate('KidRoutine')}
-        />
-        <HomeCard
-          label="Calm Down"
-          place="calm"
-          {...card}
-          onPress={() => navigation.navigate('CalmDown')}
-        />
+        <HomeCard place="talk" {...card} onPress={() => navigation.navigate('Talk')} />
+        <HomeCard place="routine" {...card} onPress={() => navigation.navigate('KidRoutine')} />
+        <HomeCard place="calm" {...card} onPress={() => navigation.navigate('CalmDown')} />
       </View>
     </KidScreen>
   );
