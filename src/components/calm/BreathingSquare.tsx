@@ -43,7 +43,7 @@ export function BreathingSquare({ countdown, size }: Props): ReactNode {
           y={dot / 2}
           width={side}
           height={side}
-          rx={dot / 4}
+          rx={dot / 2}
           fill={colors.card}
           stroke={highContrast ? colors.line : colors.tint}
           strokeWidth={highContrast ? dot / 8 : dot / 2}

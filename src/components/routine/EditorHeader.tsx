@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Eraser from 'lucide-react-native/icons/eraser';
-import Sparkles from 'lucide-react-native/icons/sparkles';
+import Shapes from 'lucide-react-native/icons/shapes';
 import Tags from 'lucide-react-native/icons/tags';
 import type { ReactNode } from 'react';
 
@@ -47,7 +47,7 @@ export function EditorHeader({ day, showing, onShow }: Props): ReactNode {
       <Wrap>
         <WrapButton
           label="Ready-made"
-          icon={Sparkles}
+          icon={Shapes}
           onPress={() => navigation.navigate('ReadyRoutines')}
         />
         <WrapButton

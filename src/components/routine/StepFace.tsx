@@ -6,6 +6,7 @@ import { FittedLabel } from '@/components/ui/FittedLabel';
 import { Picture } from '@/components/ui/Picture';
 import { Text } from '@/components/ui/Text';
 import type { Size } from '@/services/talk/grid';
+import { fitLabel } from '@/services/talk/labelFit';
 import { makeStyles, radius, space, useTheme } from '@/theme';
 import type { RoutineStep } from '@/types/routine';
 
@@ -44,6 +45,10 @@ export function StepFace({ step, detail, done, ...size }: Props): ReactNode {
       : Math.min(height, width * (height > 100 ? 0.42 : 0.28)),
   );
   const words = stacked ? width : width - check - space.md - (step.imagePath ? picture : space.sm);
+  const labelSize = between(18, shorter / (stacked && step.imagePath ? 8 : 4.5), 48);
+  // A long name shrinks to fit, and the time under it should not outweigh it.
+  const fitted = fitLabel(step.label, { width: words, height: labelHeight }, labelSize * fontScale);
+  const quietSize = between(12, detailSize, fitted.fontSize * 0.85);
 
   return (
     <View style={[styles.face, !stacked && styles.line, size]}>
@@ -53,7 +58,7 @@ export function StepFace({ step, detail, done, ...size }: Props): ReactNode {
           align={stacked ? 'center' : 'left'}
           width={words}
           height={labelHeight}
-          size={between(18, shorter / (stacked && step.imagePath ? 8 : 4.5), 48)}
+          size={labelSize}
         >
           {step.label}
         </FittedLabel>
@@ -63,7 +68,7 @@ export function StepFace({ step, detail, done, ...size }: Props): ReactNode {
             centered={stacked}
             numberOfLines={1}
             allowFontScaling={false}
-            style={{ fontSize: detailSize, lineHeight: detailHeight }}
+            style={{ fontSize: quietSize, lineHeight: detailHeight }}
           >
             {detail}
           </Text>

@@ -37,7 +37,7 @@ export function Chip({
       onPress={onPress}
       style={({ pressed }) => [styles.chip, selected && styles.selected, pressed && pressedLook]}
     >
-      {Icon && <Icon color={colors[tone]} size={18} />}
+      {Icon && <Icon color={colors[tone]} size={18} style={styles.icon} />}
       <Text tone={tone} style={styles.label}>
         {label}
       </Text>
@@ -97,5 +97,6 @@ const useStyles = makeStyles(({ colors, edge }) => ({
     backgroundColor: colors.card,
   },
   selected: { backgroundColor: colors.primary, borderColor: colors.primary },
+  icon: { flexShrink: 0 },
   label: { flexShrink: 1 },
 }));
