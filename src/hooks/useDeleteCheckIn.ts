@@ -12,7 +12,7 @@ export function useDeleteCheckIn(): (checkIn: CheckInPlace) => Promise<boolean> 
     const { confirm, tell } = store.getState();
     const agreed = await confirm({
       title: 'Delete this check-in?',
-      message: 'It will leave the list, the charts and the patterns. This can’t be undone.',
+      message: 'It goes from the charts and patterns too. This cannot be undone.',
       confirmLabel: 'Delete',
       danger: true,
     });

@@ -10,7 +10,7 @@ export function BoardLimit({ count, inPlan }: { count: number; inPlan: boolean }
   const plan = usePlan();
   if (!inPlan) {
     return (
-      <ReadOnlyNotice text="This board is kept safe. With Premium it is back in Talk, and you can change it." />
+      <ReadOnlyNotice text="This board is kept safe. Premium brings it back to Talk and lets you change it." />
     );
   }
   if (count > plan.tiles) {

@@ -70,7 +70,7 @@ export function BoardForm({ board, isNew, onSaved, onDeleted }: Props): ReactNod
           detail={
             isOnlyTab
               ? 'Talk needs at least one tab.'
-              : 'With no tab, your child reaches it through a tile that opens it.'
+              : 'Without a tab, this board needs a tile that opens it.'
           }
           disabled={isOnlyTab}
           value={inTabs}

@@ -12,13 +12,13 @@ export const tileDeletion = (tile: Tile): Deletion => ({
 export const boardDeletion = (board: Board): Deletion => ({
   label: 'Delete board',
   title: `Delete “${board.name}”?`,
-  message: 'Its tiles, photos and recordings go with it. This cannot be undone.',
+  message: 'Its tiles, photos and voice clips go with it. This cannot be undone.',
   edit: deleteBoards([board.id]),
 });
 
 export const setDeletion = (name: string, boards: Board[]): Deletion => ({
   label: `Delete all ${boards.length} boards`,
   title: `Delete the set “${name}”?`,
-  message: `All ${boards.length} boards go, with their tiles, photos and recordings. This cannot be undone.`,
+  message: `All ${boards.length} boards go, with their tiles, photos and voice clips. This cannot be undone.`,
   edit: deleteBoards(boards.map(({ id }) => id)),
 });

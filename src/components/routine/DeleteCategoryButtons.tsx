@@ -29,7 +29,7 @@ export function DeleteCategoryButtons({
         <DeleteButton
           label={`Delete with its ${counted(stepCount, 'step')}`}
           title={`Delete “${name}” and its steps?`}
-          message="They go for good, with their photos and recordings."
+          message="Their photos and voice clips go too. This cannot be undone."
           edit={deleteCategory(id, { withSteps: true })}
           onDeleted={onDeleted}
         />

@@ -43,8 +43,10 @@ export function SoundTest(): ReactNode {
               {`The volume cap is at ${volumeCap}%. Raise it under Voice and sound.`}
             </Point>
           )}
-          <Point icon={Bluetooth}>Check that no headphones, speaker or car has the sound.</Point>
-          <Point icon={Speech}>A chime with no voice? Choose another under Voice and sound.</Point>
+          <Point icon={Bluetooth}>
+            Check that the sound is not going to headphones, a speaker or a car.
+          </Point>
+          <Point icon={Speech}>Only the chime? Choose another voice under Voice and sound.</Point>
           <Point icon={RotateCcw}>Still nothing? Close Dayburrow fully and open it again.</Point>
         </>
       )}

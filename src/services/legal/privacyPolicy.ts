@@ -11,7 +11,7 @@ export const PRIVACY_POLICY: Passage[] = [
     heading: 'What the app keeps',
     paragraphs: [
       'Your child’s name and photo, boards, pictures, voice clips, the routine and its ticks, check-ins and settings are kept in the app’s private storage. The app asks the device to leave them out of its cloud backups.',
-      'Your PIN is not kept as you typed it. A salted hash of it is held in the device’s secure storage.',
+      'Your PIN is not kept as you typed it. Only a scrambled form of it (a salted hash) is held in the device’s secure storage.',
     ],
   },
   {
