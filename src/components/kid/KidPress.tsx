@@ -96,7 +96,7 @@ export function KidPress({
     <View
       ref={view}
       collapsable={false}
-      {...activation(role, () => target.current?.select())}
+      {...activation(role, () => live && onPress())}
       aria-label={label}
       aria-disabled={disabled}
       onTouchStart={() => target.current && surface?.passThrough(target.current)}

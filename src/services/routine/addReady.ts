@@ -74,7 +74,9 @@ function withReady(ready: ReadyRoutine, routine: Routine): Routine {
     const twin = twins[index];
     if (twin) {
       next = steps.findIndex(({ id }) => id === twin.id) + 1;
-      steps = steps.map((step) => (step.id === twin.id && step.isSample ? { ...step, ...wanted } : step));
+      steps = steps.map((step) =>
+        step.id === twin.id && step.isSample ? { ...step, ...wanted } : step,
+      );
     } else {
       steps = insertedAt(next++, newStep({ ...wanted, categoryId }), steps);
     }
