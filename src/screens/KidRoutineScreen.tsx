@@ -18,7 +18,7 @@ export default function KidRoutineScreen(): ReactNode {
     return (
       <VoicedScreen>
         {day.state === 'read' && (
-          <EmptyState title={'No steps yet —\nask a grown-up to add some.'} />
+          <EmptyState title="No steps yet — ask a grown-up to add some." />
         )}
         {day.state === 'unreadable' && (
           <EmptyState
