@@ -4,9 +4,15 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
 import type { ReactNode } from 'react';
 
+import { useTheme } from '@/theme';
+
 import { Button } from './Button';
+import { Wrap } from './Chip';
 import { Dialog } from './Dialog';
 import { Text } from './Text';
+
+/** Two moves share a line only in the wide dialog of a phone on its side. */
+const LEAST_WIDTH = 170;
 
 interface Props {
   name: string;
@@ -19,6 +25,7 @@ interface Props {
 
 /** Moves an item of a list without dragging. It stays open, so that moves can be repeated. */
 export function MoveDialog({ name, place, count, onMove, onClose }: Props): ReactNode {
+  const { fontScale } = useTheme();
   const moves = [
     { label: 'Move to top', icon: ArrowUpToLine, to: 0 },
     { label: 'Move up', icon: ArrowUp, to: Math.max(0, place - 1) },
@@ -26,20 +33,22 @@ export function MoveDialog({ name, place, count, onMove, onClose }: Props): Reac
     { label: 'Move to bottom', icon: ArrowDownToLine, to: count - 1 },
   ];
   return (
-    <Dialog title={name} onClose={onClose}>
+    <Dialog title={name} buttons={[{ label: 'Done', onPress: onClose }]} onClose={onClose}>
       <Text aria-live="polite" tone="quiet" centered>
         {`Number ${place + 1} of ${count}`}
       </Text>
-      {moves.map(({ to, ...button }) => (
-        <Button
-          key={button.label}
-          kind="secondary"
-          disabled={to === place}
-          onPress={() => onMove(to)}
-          {...button}
-        />
-      ))}
-      <Button label="Done" onPress={onClose} />
+      <Wrap>
+        {moves.map(({ to, ...button }) => (
+          <Button
+            key={button.label}
+            kind="secondary"
+            style={{ flexGrow: 1, flexShrink: 1, flexBasis: LEAST_WIDTH * fontScale }}
+            disabled={to === place}
+            onPress={() => onMove(to)}
+            {...button}
+          />
+        ))}
+      </Wrap>
     </Dialog>
   );
 }

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 
 import { useBurrowState } from '@/hooks/useBurrow';
 
-import { Button } from './Button';
 import { Dialog } from './Dialog';
 
 /** Shows whatever the store's `confirm` is asking. */
@@ -11,14 +10,15 @@ export function QuestionDialog(): ReactNode {
   if (!question) return null;
   const { title, message, confirmLabel, cancelLabel = 'Cancel', danger, answer } = question;
   return (
-    <Dialog title={title} message={message} onClose={() => answer(false)}>
-      {/* The harmless answer is first, since that is where a keyboard or a switch lands. */}
-      <Button label={cancelLabel} kind="secondary" onPress={() => answer(false)} />
-      <Button
-        label={confirmLabel}
-        kind={danger ? 'danger' : 'primary'}
-        onPress={() => answer(true)}
-      />
-    </Dialog>
+    <Dialog
+      title={title}
+      message={message}
+      buttons={[
+        // The harmless answer is first, since that is where a keyboard or a switch lands.
+        { label: cancelLabel, kind: 'secondary', onPress: () => answer(false) },
+        { label: confirmLabel, kind: danger ? 'danger' : 'primary', onPress: () => answer(true) },
+      ]}
+      onClose={() => answer(false)}
+    />
   );
 }

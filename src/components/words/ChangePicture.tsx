@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 
 import { PictureLibrary } from '@/components/media/PictureLibrary';
 import { PictureOption } from '@/components/media/PictureOption';
-import { Button } from '@/components/ui/Button';
 import { Wrap } from '@/components/ui/Chip';
 import { Dialog } from '@/components/ui/Dialog';
 import { searchPictures } from '@/services/pictures/search';
@@ -29,7 +28,19 @@ export function ChangePicture({ word, onPick, onClose }: Props): ReactNode {
 
   if (matches.length === 0 && !word.imagePath) return library;
   return (
-    <Dialog title={`A picture for “${word.label}”`} onClose={onClose}>
+    <Dialog
+      title={`A picture for “${word.label}”`}
+      buttons={[
+        {
+          label: 'Picture library',
+          kind: 'secondary',
+          icon: Search,
+          onPress: () => setBrowsing(true),
+        },
+        { label: 'Cancel', kind: 'plain', onPress: onClose },
+      ]}
+      onClose={onClose}
+    >
       <Wrap role="radiogroup" aria-label="Pictures" style={styles.options}>
         {[...matches, { path: null, name: 'none' }].map(({ path, name }) => (
           <PictureOption
@@ -42,13 +53,6 @@ export function ChangePicture({ word, onPick, onClose }: Props): ReactNode {
           />
         ))}
       </Wrap>
-      <Button
-        label="Picture library"
-        kind="secondary"
-        icon={Search}
-        onPress={() => setBrowsing(true)}
-      />
-      <Button label="Cancel" kind="plain" onPress={onClose} />
       {/* iOS can open one modal from inside another, but not while another is closing. */}
       {browsing && library}
     </Dialog>
