@@ -31,15 +31,19 @@ function Shell(): ReactNode {
     store.getState().lock();
   }
 
+  function onTouch(): void {
+    unlockWatch.noteActivity();
+    store.getState().noteTouch();
+  }
+
   if (!isReady) return null;
-  const { noteActivity } = unlockWatch;
   return (
     <CurrentTheme value={theme}>
       <View
         style={{ flex: 1, backgroundColor: theme.colors.ground }}
-        onTouchStart={noteActivity}
-        onPointerDown={noteActivity}
-        onFocus={noteActivity}
+        onTouchStart={onTouch}
+        onPointerDown={onTouch}
+        onFocus={unlockWatch.noteActivity}
       >
         <StatusBar style="dark" />
         <MishapBoundary onError={onMishap}>

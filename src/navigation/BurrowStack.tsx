@@ -24,9 +24,10 @@ function groupFor({ stage, unlocked }: BurrowState): keyof typeof SCREEN_GROUPS 
 export function BurrowStack(): ReactNode {
   const { colors } = useTheme();
   const group = useBurrowState(groupFor);
+  const noteNewScreen = useBurrowState((state) => state.noteNewScreen);
   const isSetUp = group === 'kid' || group === 'parent';
   return (
-    <NavigationContainer documentTitle={{ enabled: false }}>
+    <NavigationContainer documentTitle={{ enabled: false }} onStateChange={noteNewScreen}>
       <Stack.Navigator
         screenOptions={{
           headerShown: false,

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBurrowState } from '@/hooks/useBurrow';
 import { makeStyles, maxWidth, radius, space, target } from '@/theme';
 
+import { PictureToast } from './PictureToast';
 import { Text } from './Text';
 
 const LEAST_MS = 2500;
@@ -25,6 +26,7 @@ export function Toast(): ReactNode {
   }, [toast, hideToast]);
 
   if (!toast) return null;
+  if (toast.picture) return <PictureToast text={toast.text} picture={toast.picture} />;
   return (
     <View style={[styles.place, { bottom: bottom + target.parent + space.lg }]}>
       <View style={styles.toast}>

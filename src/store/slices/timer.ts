@@ -9,6 +9,7 @@ import {
 } from '@/services/calm/countdown';
 import { watchCountdown } from '@/services/calm/watchCountdown';
 import { profileRecord } from '@/services/family/records';
+import { libraryPath } from '@/services/pictures/paths';
 import { routineRecord } from '@/services/routine/records';
 import { boardsRecord } from '@/services/talk/records';
 
@@ -49,7 +50,7 @@ export const timerSlice: Slice<TimerSlice> =
       } else if (isOver(timer.countdown)) {
         voice.chime();
         device.system.tapHaptic();
-        get().tell('The timer has finished.', 'anyone');
+        get().tell('The timer has finished.', 'anyone', libraryPath('sand-timer'));
       }
     }
 
