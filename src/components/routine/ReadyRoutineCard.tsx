@@ -1,13 +1,13 @@
-import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 
 import { Card } from '@/components/ui/Card';
 import { Chip, Wrap } from '@/components/ui/Chip';
 import { Text } from '@/components/ui/Text';
+import { AddedMark } from '@/components/words/AddedMark';
 import { usePageWidth } from '@/hooks/usePageWidth';
 import type { ReadyRoutine } from '@/services/routine/readyMade';
-import { space, useTheme } from '@/theme';
+import { space } from '@/theme';
 
 import { StepBadge } from './StepBadge';
 
@@ -25,7 +25,6 @@ export function ReadyRoutineCard({
   onAdd,
   onReplaceSample,
 }: Props): ReactNode {
-  const { colors } = useTheme();
   const size = Math.min(72, Math.floor((usePageWidth() - space.xl) / 5 - space.sm));
   return (
     <Card style={{ gap: space.sm }}>
@@ -34,14 +33,9 @@ export function ReadyRoutineCard({
           {title}
         </Text>
         {isAdded ? (
-          <Wrap style={{ alignItems: 'center', gap: space.xs }}>
-            <Check color={colors.done} size={20} />
-            <Text tone="done" bold>
-              Added
-            </Text>
-          </Wrap>
+          <AddedMark />
         ) : (
-          <Chip label="Add" name={`Add ${title}`} icon={Plus} selected onPress={onAdd} />
+          <Chip label="Add" name={`Add ${title}`} icon={Plus} onPress={onAdd} />
         )}
       </Wrap>
       <Wrap>
