@@ -33,7 +33,7 @@ export default function CalmSettingsScreen(): ReactNode {
       <Section icon={Wind} title="Box breathing" flush>
         <View style={{ padding: space.md, gap: space.md }}>
           {!plan.breathing && (
-            <Notice text="Box breathing comes with a subscription. In the demo your child sees a picture of a lock." />
+            <Notice text="Box breathing comes with Premium. In the free demo your child sees a picture of a lock." />
           )}
           <Stepper
             label="Cycles"

@@ -19,7 +19,7 @@ export default function PrivacyScreen({ navigation }: ScreenProps<'Privacy'>): R
       <Card flush>
         <Toggle
           label="Diagnostics"
-          detail="A short log of errors, with no names or words. It is never sent. Off deletes it."
+          detail="A short log of errors, with no names or words. It is never sent. Turning this off deletes it."
           value={keepsLog}
           onChange={setKeepsLog}
         />

@@ -26,7 +26,7 @@ export default function ReadyRoutinesScreen({
   const plan = usePlan();
   const save = useSave();
   const routine = useRecord(routineRecord) ?? routineRecord.empty;
-  const limit = `The demo has room for ${plan.steps} steps`;
+  const limit = `The free demo has room for ${plan.steps} steps`;
 
   const [put] = useOneAtATime(async (ready: ReadyRoutine, way: Way) => {
     if (!navigation.isFocused() || !(await save(addReadyRoutine(ready, way, plan)))) return;
@@ -47,7 +47,7 @@ export default function ReadyRoutinesScreen({
 
   return (
     <Screen title="Ready-made routines">
-      {!plan.premium && <Notice text={`${limit}, which is one of these at a time.`} />}
+      {!plan.premium && <Notice text={`${limit}: one of these routines at a time.`} />}
       {routinesOnOffer(routine).map((ready) => {
         const ways = waysToAdd(ready, routine, plan);
         const hasChoice = ways.alongside && ways.replacingSample;

@@ -54,7 +54,7 @@ export default function SettingsScreen({ navigation }: ScreenProps<'Settings'>):
         />
         <Row
           label="Routine and breathing"
-          detail="First, Then and the breathing cues"
+          detail="“First, Then” and breathing cues"
           icon={Wind}
           onPress={() => navigate('CalmSettings')}
         />

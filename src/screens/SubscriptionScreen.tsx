@@ -46,7 +46,7 @@ export default function SubscriptionScreen({ navigation }: ScreenProps<'Subscrip
     <Screen title="Subscription" footer={footer()}>
       {!premium && <LimitNotice />}
       {!premium && offers?.length === 0 && (
-        <Notice warning text="The store has not given its prices. Check your connection." />
+        <Notice warning text="The prices could not be loaded. Check your connection." />
       )}
       <PlanStatus />
       <PremiumPoints />

@@ -11,6 +11,16 @@ export function PhotoButtons({ picker }: { picker: PhotoPicker }): ReactNode {
   const { pick, busy, trouble } = picker;
   return (
     <>
+      {/* Below the buttons, a small phone would hide these behind Save. */}
+      {trouble === 'failed' && (
+        <Notice
+          warning
+          text="That photo could not be added. Try another, or free some space on this device."
+        />
+      )}
+      {trouble === 'denied' && (
+        <PermissionNotice text="Dayburrow is not allowed to use the camera. Allow it in this device’s settings, or carry on without a photo." />
+      )}
       <Wrap>
         <WrapButton label="Take photo" icon={Camera} busy={busy} onPress={() => pick('camera')} />
         <WrapButton
@@ -20,15 +30,6 @@ export function PhotoButtons({ picker }: { picker: PhotoPicker }): ReactNode {
           onPress={() => pick('library')}
         />
       </Wrap>
-      {trouble === 'failed' && (
-        <Notice
-          warning
-          text="That photo could not be added. Try another, or free some space on this device."
-        />
-      )}
-      {trouble === 'denied' && (
-        <PermissionNotice text="Dayburrow is not allowed to use the camera. Allow it in Settings, or carry on without a photo." />
-      )}
     </>
   );
 }

@@ -95,7 +95,7 @@ export function VoiceField<Values extends FieldValues>({
         <Button label="Remove recording" kind="plain" icon={Trash} onPress={remove} />
       )}
       {trouble === 'denied' && (
-        <PermissionNotice text="Dayburrow is not allowed to use the microphone. Allow it in Settings, or carry on with this device’s voice." />
+        <PermissionNotice text="Dayburrow is not allowed to use the microphone. Allow it in this device’s settings, or carry on without a recording." />
       )}
     </Labelled>
   );

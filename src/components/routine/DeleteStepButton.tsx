@@ -14,7 +14,7 @@ export function DeleteStepButton({ step, onDeleted }: Props): ReactNode {
     <DeleteButton
       label="Delete step"
       title={`Delete “${step.label}”?`}
-      message="It goes from every day, with any photo or recording of its own."
+      message="This deletes it from all its days. Any photo or recording goes with it."
       edit={deleteStep(step.id)}
       onDeleted={onDeleted}
     />

@@ -35,7 +35,7 @@ export function BiometricToggle(): ReactNode {
       detail={
         isEnrolled === false
           ? 'Not available until a face or finger is set up in this device’s settings.'
-          : 'Any face or finger saved on this device will pass, your child’s too.'
+          : 'Any face or finger saved on this device can unlock the app, your child’s too.'
       }
       value={isOn}
       disabled={!isOn && !isEnrolled}

@@ -6,7 +6,7 @@ export function NothingLogged(): ReactNode {
   return (
     <EmptyState
       picture="mascot-resting"
-      title="No check-ins in these days"
+      title="No check-ins for these days"
       message="This fills in as you add them. Earlier ones are still in the Tracker’s list."
     />
   );
