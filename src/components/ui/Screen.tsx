@@ -5,7 +5,7 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { useBurrow } from '@/hooks/useBurrow';
-import { maxWidth, space, target } from '@/theme';
+import { maxWidth, space, target, useTheme } from '@/theme';
 
 import { Button } from './Button';
 import { FittedTitle } from './FittedTitle';
@@ -39,6 +39,7 @@ export function Screen({
   scrollRef,
 }: Props): ReactNode {
   const navigation = useNavigation();
+  const { colors } = useTheme();
   const { unlockWatch } = useBurrow();
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
@@ -76,7 +77,7 @@ export function Screen({
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && <View style={[styles.footer, { borderColor: colors.line }]}>{footer}</View>}
       </SafeAreaView>
     </KeyboardAvoidingView>
   );
@@ -96,7 +97,13 @@ const styles = StyleSheet.create({
   },
   headerAlone: { paddingStart: space.md },
   content: { ...page, flexGrow: 1, gap: space.md, padding: space.md, paddingTop: space.sm },
-  footer: { ...page, gap: space.sm, paddingHorizontal: space.md, paddingVertical: space.sm },
+  footer: {
+    ...page,
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderTopWidth: StyleSheet.hairlineWidth,
+  },
 });
 
 export const pageContent = styles.content;
