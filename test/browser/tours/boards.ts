@@ -68,6 +68,9 @@ export const boardList: Tour = async (app, scene) => {
   await app.tap('Delete');
   await app.page.getByText('No boards yet').waitFor();
   await scene('boards-empty');
+  await app.tap('Back', 'Back to Kid mode', 'Talk');
+  await app.page.getByText('No words yet').waitFor();
+  await scene('talk-empty');
 };
 
 export const boardsGrownAndLapsed: Tour = async (app, scene) => {
