@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { useBurrow } from '@/hooks/useBurrow';
 import { useEnrolled } from '@/hooks/useDeviceAnswer';
 import { usePinCheck } from '@/hooks/usePinCheck';
+import { counted } from '@/services/text';
 
 import { LostPin } from './LostPin';
 import { PinPad } from './PinPad';
@@ -43,7 +44,9 @@ export function AskPin({ note, allowBiometrics, onPass }: Props): ReactNode {
       prompt="Enter your PIN"
       note={note}
       disabled={isLockedOut}
-      problem={isLockedOut ? `Too many tries. Try again in ${lockedSeconds} s.` : problem}
+      problem={
+        isLockedOut ? `Too many tries. Try again in ${counted(lockedSeconds, 'second')}.` : problem
+      }
       otherWay={
         canScan && <Button label="Face or finger" kind="plain" icon={ScanFace} onPress={scan} />
       }
