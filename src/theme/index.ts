@@ -9,7 +9,7 @@ import { TEXT_SIZES, type TextSize } from './sizes';
 
 export type { Palette } from './colors';
 export type { Weight } from './fonts';
-export { maxWidth, pressedLook, radius, space, target, type TextSize } from './sizes';
+export { LOW_WINDOW, maxWidth, pressedLook, radius, space, target, type TextSize } from './sizes';
 
 export type Look = Pick<Settings, 'fontFamily' | 'fontScale' | 'highContrast'>;
 

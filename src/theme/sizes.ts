@@ -7,6 +7,9 @@ export const target = { parent: 48, kid: 56, roomy: 72 } as const;
 
 export const maxWidth = { dialog: 340, page: 640 } as const;
 
+/** A window lower than this is a phone on its side, where parts spread out to save height. */
+export const LOW_WINDOW = 480;
+
 export const TEXT_SIZES = {
   caption: 12,
   small: 14,

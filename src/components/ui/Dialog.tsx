@@ -2,13 +2,11 @@ import { useState, type ComponentProps, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { makeStyles, maxWidth, radius, space, useTheme } from '@/theme';
+import { LOW_WINDOW, makeStyles, maxWidth, radius, space, useTheme } from '@/theme';
 
 import { Button } from './Button';
 import { Text } from './Text';
 
-/** A lower window is a phone on its side, where a dialog spreads out to save height. */
-const LOW_WINDOW = 480;
 const SPREAD = 1.5;
 
 interface Props {

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { libraryPath } from '@/services/pictures/paths';
-import { space } from '@/theme';
+import { LOW_WINDOW, space } from '@/theme';
 
 import { Picture } from './Picture';
 import { Text } from './Text';
@@ -13,8 +13,6 @@ const MASCOTS = {
   'mascot-resting': 'A rabbit resting',
   'mascot-puzzled': 'A puzzled rabbit',
 };
-
-const LOW_SCREEN = 480;
 
 interface Props {
   picture?: keyof typeof MASCOTS;
@@ -32,7 +30,7 @@ export function EmptyState({
 }: Props): ReactNode {
   const { width, height } = useWindowDimensions();
   // A phone on its side has no height to spare, so the words go beside the picture.
-  const beside = width > height && height < LOW_SCREEN;
+  const beside = width > height && height < LOW_WINDOW;
   return (
     <View style={styles.middle}>
       <View style={[styles.stack, beside && styles.row]}>
