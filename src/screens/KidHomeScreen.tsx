@@ -27,7 +27,7 @@ export default function KidHomeScreen({ navigation }: ScreenProps<'KidHome'>): R
   const card = sideways ? { width: third(width), height: room } : { width, height: third(room) };
 
   return (
-    <KidScreen>
+    <KidScreen isMenu>
       <KidRow style={{ height: GREETING_HEIGHT, alignItems: 'center', paddingStart: space.sm }}>
         <ChildPhoto path={profile?.photoPath ?? null} size={PHOTO} />
         <View

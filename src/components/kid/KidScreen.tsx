@@ -8,14 +8,18 @@ import { useKidArea } from '@/hooks/useKidArea';
 import { space } from '@/theme';
 
 import { KidButton } from './KidButton';
-import { TouchSurface } from './TouchSurface';
+import { TouchSurface, type TouchSurfaceProps } from './TouchSurface';
 
 /** A screen of Kid mode. What is left inside its padding is what `useKidArea` reports. */
-export function KidScreen({ children }: { children: ReactNode }): ReactNode {
+export function KidScreen({
+  children,
+  isMenu,
+}: Pick<TouchSurfaceProps, 'children' | 'isMenu'>): ReactNode {
   const { gutter } = useKidArea();
   const insets = useSafeAreaInsets();
   return (
     <TouchSurface
+      isMenu={isMenu}
       style={{
         flex: 1,
         gap: gutter,

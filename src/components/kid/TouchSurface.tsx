@@ -50,10 +50,10 @@ let lastLift: (Point & { at: number; by: Fingers }) | undefined;
 const echoesLastScreen = ({ x, y }: Point, by: Fingers): boolean =>
   !!lastLift &&
   lastLift.by !== by &&
-  Math.abs(Date.now() - lastLift.at) < DOUBLE_TAP.ms &&
+  performance.now() - lastLift.at < DOUBLE_TAP.ms &&
   Math.hypot(x - lastLift.x, y - lastLift.y) < DOUBLE_TAP.distance;
 
-function createSurface(): Surface {
+function createSurface(isMenu: boolean): Surface {
   const fingers = createFingers();
   const targets = new Set<SurfaceTarget>();
   let passedThrough: SurfaceTarget | undefined;
@@ -91,7 +91,7 @@ function createSurface(): Surface {
         landedTogether = '';
         for (const touch of changedIn(event)) {
           fingers.up(touch.id);
-          lastLift = { ...touch, at: Date.now(), by: fingers };
+          if (isMenu) lastLift = { ...touch, at: performance.now(), by: fingers };
         }
       },
       // iOS may call off one touch, such as a palm, while the others stay.
@@ -103,12 +103,17 @@ function createSurface(): Surface {
   };
 }
 
+export interface TouchSurfaceProps extends ViewProps {
+  /** Its taps open screens, where the rest of a double tap would say a word or tick a step. */
+  isMenu?: boolean;
+}
+
 /**
  * Follows every finger for the `KidPress` controls inside it. `Pressable` will not do for a
  * child: the whole screen shares one responder, so a resting thumb blocks every other tap.
  */
-export function TouchSurface(props: ViewProps): ReactNode {
-  const [surface] = useState(createSurface);
+export function TouchSurface({ isMenu = false, ...props }: TouchSurfaceProps): ReactNode {
+  const [surface] = useState(() => createSurface(isMenu));
   useFocusEffect(surface.show);
   useEffect(() => () => surface.fingers.keepOnly([]), [surface]);
   return (
