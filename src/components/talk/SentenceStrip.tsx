@@ -22,6 +22,19 @@ const StripWord = memo(function StripWord(props: TileFaceProps): ReactNode {
   );
 });
 
+/** Apart from its scroller, so that a tap renders only this and the new word. */
+function Words({ side }: { side: number }): ReactNode {
+  const styles = useStyles();
+  const sentence = useBurrowState((state) => state.sentence);
+  return (
+    <View role="list" aria-label="Sentence" style={styles.words}>
+      {sentence.map((tile, index) => (
+        <StripWord key={index} tile={tile} width={Math.max(56, side * 0.85)} height={side} />
+      ))}
+    </View>
+  );
+}
+
 export const SentenceStrip = memo(function SentenceStrip({
   height,
 }: {
@@ -29,7 +42,7 @@ export const SentenceStrip = memo(function SentenceStrip({
 }): ReactNode {
   const styles = useStyles();
   const { colors, edge } = useTheme();
-  const sentence = useBurrowState((state) => state.sentence);
+  const hasWords = useBurrowState((state) => state.sentence.length > 0);
   const overflowed = useBurrowState((state) => state.sentenceOverflowed);
   const scroller = useRef<ScrollView>(null);
   const showNewest = (): void => scroller.current?.scrollToEnd({ animated: false });
@@ -37,7 +50,7 @@ export const SentenceStrip = memo(function SentenceStrip({
 
   return (
     <View style={[styles.strip, { height }]}>
-      <View style={[styles.hint, sentence.length > 0 && styles.unseen]}>
+      <View style={[styles.hint, hasWords && styles.unseen]}>
         <MessageCircleMore color={colors.tint} size={height / 2} />
       </View>
       <ScrollView
@@ -48,11 +61,7 @@ export const SentenceStrip = memo(function SentenceStrip({
         onContentSizeChange={showNewest}
         onLayout={showNewest}
       >
-        <View role="list" aria-label="Sentence" style={styles.words}>
-          {sentence.map((tile, index) => (
-            <StripWord key={index} tile={tile} width={Math.max(56, side * 0.85)} height={side} />
-          ))}
-        </View>
+        <Words side={side} />
       </ScrollView>
       {overflowed && (
         <View accessible role="img" aria-label="The sentence is full" style={styles.full}>
