@@ -17,9 +17,7 @@ export default function KidRoutineScreen(): ReactNode {
   if (day.steps.length === 0) {
     return (
       <VoicedScreen>
-        {day.state === 'read' && (
-          <EmptyState title="No steps yet — ask a grown-up to add some." />
-        )}
+        {day.state === 'read' && <EmptyState title="No steps yet — ask a grown-up to add some." />}
         {day.state === 'unreadable' && (
           <EmptyState
             picture="mascot-puzzled"
